@@ -2,7 +2,9 @@ import { millisecondsInDay, millisecondsInMinute, millisecondsInSecond } from 'd
 
 import type { Coordinates } from '../../geography/coordinates';
 import type { OrbitElements } from '../../schemas/orbitElements';
-import { findTransitionMs, restrictRange, type TimeRange } from '../bisection';
+import { CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES } from '../darkness';
+import { assertValidObserver } from '../observer';
+import { findTransitionMs, restrictRange, type TimeRange } from './bisection';
 import { getOrbitFreshness, ORBIT_MAX_AGE_DAYS } from './orbitAge';
 import {
   computeSunPositionKm,
@@ -29,7 +31,6 @@ export type IssPass = {
 type PassContext = { propagate: Propagator; observer: Coordinates };
 
 const MIN_PASS_ALTITUDE_DEGREES = 10;
-const MAX_SUN_ALTITUDE_DEGREES = -6;
 
 // These bounds hold for every orbit that orbitElementsSchema accepts.
 const MAX_PASS_RANGE_KM = 2100;
@@ -92,7 +93,7 @@ function findVisiblePart(context: PassContext, pass: IssPass): IssPass | null {
     { startMs: pass.startsAt.getTime(), endMs: pass.endsAt.getTime() },
     (timeMs) =>
       convertToTopocentric(sun, context.observer, timeMs).altitudeDegrees <
-      MAX_SUN_ALTITUDE_DEGREES,
+      CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES,
   );
   if (!darkRange) return null;
   const visibleRange = restrictRange(darkRange, (timeMs) => {
@@ -109,6 +110,7 @@ export function* findIssPasses(
   observer: Coordinates,
   now: Date,
 ): Generator<void, IssPass[]> {
+  assertValidObserver(observer);
   if (getOrbitFreshness(elements, now) === 'expired') return [];
   const context = { propagate: createPropagator(elements), observer };
   const expiryMs = Date.parse(elements.epochAt) + ORBIT_MAX_AGE_DAYS * millisecondsInDay;

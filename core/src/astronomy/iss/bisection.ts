@@ -2,7 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 
 export type TimeRange = { startMs: number; endMs: number };
 
-export type TimePredicate = (timeMs: number) => boolean;
+type TimePredicate = (timeMs: number) => boolean;
 
 /**
  * Returns the first whole second at which `predicate` holds, given that it changes from false to
