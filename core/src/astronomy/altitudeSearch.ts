@@ -1,37 +1,53 @@
 import { MakeTime, Search } from 'astronomy-engine';
 
-import { normalizeDegrees, normalizeSignedDegrees } from './angles';
+import { normalizeSignedDegrees } from './angles';
 import { getSiderealDegrees, SIDEREAL_DEGREES_PER_MS } from './nightFrame';
 import { createSpan, type TimeSpan } from './timeSpan';
 import { computeTrackPosition, type Track } from './track';
 
-// Each iteration divides the error by 27 for the Moon, whose right ascension changes fastest.
-const HOUR_ANGLE_ITERATION_COUNT = 3;
+const HALF_SIDEREAL_DAY_MS = 180 / SIDEREAL_DEGREES_PER_MS;
 
-function getHourAngleDegrees(track: Track, timeMs: number): number {
-  const { rightAscensionDegrees } = track.getEquatorialPosition(timeMs);
-  return getSiderealDegrees(track.frame, timeMs) - rightAscensionDegrees;
+// The residual after a correction is at most 1/22 of it, for the Moon.
+const HOUR_ANGLE_CORRECTION_LIMIT_MS = 10_000;
+
+export type HorizonEvent = { kind: 'rise' | 'set'; time: Date };
+
+/** The timestamp nearest `estimateMs` at which the object is at `hourAngleDegrees`. */
+function findHourAngleMs(track: Track, hourAngleDegrees: number, estimateMs: number): number {
+  let timeMs = estimateMs;
+  let correctionMs: number;
+  do {
+    const { rightAscensionDegrees } = track.getEquatorialPosition(timeMs);
+    const errorDegrees =
+      hourAngleDegrees + rightAscensionDegrees - getSiderealDegrees(track.frame, timeMs);
+    correctionMs = normalizeSignedDegrees(errorDegrees) / SIDEREAL_DEGREES_PER_MS;
+    timeMs += correctionMs;
+  } while (Math.abs(correctionMs) > HOUR_ANGLE_CORRECTION_LIMIT_MS);
+  return Math.round(timeMs);
 }
 
-/** Timestamps in `range` at which the object is at `hourAngleDegrees`; 0 is the upper transit. */
-export function findHourAngleTimesMs(
-  track: Track,
-  hourAngleDegrees: number,
-  range: TimeSpan,
-): number[] {
+/** Upper and lower culminations strictly between `startMs` and `endMs`, in time order. */
+function listCulminationsMs(track: Track, startMs: number, endMs: number): number[] {
   const timesMs: number[] = [];
-  let timeMs = range.startsAt.getTime();
-  let advanceDegrees = normalizeDegrees(hourAngleDegrees - getHourAngleDegrees(track, timeMs));
-  for (;;) {
-    timeMs += advanceDegrees / SIDEREAL_DEGREES_PER_MS;
-    for (let iteration = 0; iteration < HOUR_ANGLE_ITERATION_COUNT; iteration++) {
-      const errorDegrees = hourAngleDegrees - getHourAngleDegrees(track, timeMs);
-      timeMs += normalizeSignedDegrees(errorDegrees) / SIDEREAL_DEGREES_PER_MS;
-    }
-    if (!(timeMs <= range.endsAt.getTime())) return timesMs;
-    timesMs.push(Math.round(timeMs));
-    advanceDegrees = 360;
+  let hourAngleDegrees = 0;
+  let timeMs = findHourAngleMs(track, hourAngleDegrees, startMs);
+  while (timeMs < endMs) {
+    if (timeMs > startMs) timesMs.push(timeMs);
+    hourAngleDegrees += 180;
+    timeMs = findHourAngleMs(track, hourAngleDegrees, timeMs + HALF_SIDEREAL_DAY_MS);
   }
+  return timesMs;
+}
+
+export function findNearestTransitMs(track: Track, timeMs: number): number {
+  return findHourAngleMs(track, 0, timeMs);
+}
+
+/** The timestamp of greatest altitude in `span`: the transit, or the bound nearest to one. */
+export function findHighestTimeMs(track: Track, span: TimeSpan): number {
+  const startMs = span.startsAt.getTime();
+  const endMs = span.endsAt.getTime();
+  return Math.min(Math.max(findNearestTransitMs(track, (startMs + endMs) / 2), startMs), endMs);
 }
 
 function findAscendingRootMs(
@@ -53,15 +69,12 @@ function findAscendingRootMs(
 export function findSpansAbove(track: Track, altitudeDegrees: number, range: TimeSpan): TimeSpan[] {
   const getExcessDegrees = (timeMs: number): number =>
     computeTrackPosition(track, timeMs).altitudeDegrees - altitudeDegrees;
+  let startMs = range.startsAt.getTime();
+  const rangeEndMs = range.endsAt.getTime();
   // Altitude is monotonic between culminations, so each bracket holds at most one crossing.
-  const bracketEndsMs = [
-    ...findHourAngleTimesMs(track, 0, range),
-    ...findHourAngleTimesMs(track, 180, range),
-    range.endsAt.getTime(),
-  ].sort((first, second) => first - second);
+  const bracketEndsMs = [...listCulminationsMs(track, startMs, rangeEndMs), rangeEndMs];
 
   const spans: TimeSpan[] = [];
-  let startMs = range.startsAt.getTime();
   let riseMs = getExcessDegrees(startMs) >= 0 ? startMs : null;
   for (const endMs of bracketEndsMs) {
     const endsAbove = getExcessDegrees(endMs) >= 0;
@@ -74,6 +87,16 @@ export function findSpansAbove(track: Track, altitudeDegrees: number, range: Tim
     }
     startMs = endMs;
   }
-  if (riseMs !== null) spans.push(createSpan(riseMs, range.endsAt.getTime()));
+  if (riseMs !== null) spans.push(createSpan(riseMs, rangeEndMs));
   return spans;
+}
+
+/** The rises and sets that bound `upSpans`. A bound shared with the search `range` is neither. */
+export function listHorizonEvents(upSpans: TimeSpan[], range: TimeSpan): HorizonEvent[] {
+  return upSpans
+    .flatMap((span): HorizonEvent[] => [
+      { kind: 'rise', time: span.startsAt },
+      { kind: 'set', time: span.endsAt },
+    ])
+    .filter(({ time }) => time > range.startsAt && time < range.endsAt);
 }

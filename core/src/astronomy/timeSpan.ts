@@ -45,3 +45,13 @@ export function findLongestSpan(spans: TimeSpan[]): TimeSpan | null {
     [...spans].sort((first, second) => getDurationMs(second) - getDurationMs(first))[0] ?? null
   );
 }
+
+/** Position of `time` in `span`: 0 at the start and 1 at the end, clamped to that range. */
+export function getSpanFraction(span: TimeSpan, time: Date): number {
+  const fraction = (time.getTime() - span.startsAt.getTime()) / getDurationMs(span);
+  return Math.min(Math.max(fraction, 0), 1);
+}
+
+export function getTimeAtFraction(span: TimeSpan, fraction: number): Date {
+  return new Date(span.startsAt.getTime() + fraction * getDurationMs(span));
+}

@@ -125,3 +125,9 @@ export function computeTrackPosition(track: Track, timeMs: number): HorizontalPo
     track.frame.observer.latitudeDegrees,
   );
 }
+
+export type TimedPosition = HorizontalPosition & { time: Date };
+
+export function computeTimedPosition(track: Track, timeMs: number): TimedPosition {
+  return { ...computeTrackPosition(track, timeMs), time: new Date(timeMs) };
+}

@@ -1,0 +1,35 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { addCalendarDays, type CalendarDate } from '../time/timeZone';
+import { computeMoonPhase, type MoonPhase } from './moonPhase';
+import { computeNight } from './night';
+import type { Observer } from './observer';
+import { getDurationMs } from './timeSpan';
+
+export type NightSummary = {
+  date: CalendarDate;
+  /** At local mean midnight. */
+  moonPhase: MoonPhase;
+  darkHours: number;
+  moonlessHours: number;
+};
+
+/** Summarises each night of `month` (`YYYY-MM`), yielding after each one. */
+export function* computeMonthOfNights(
+  observer: Observer,
+  month: string,
+): Generator<void, NightSummary[]> {
+  const summaries: NightSummary[] = [];
+  for (let date = `${month}-01`; date.startsWith(month); date = addCalendarDays(date, 1)) {
+    const { frame, darkness, moonlessSpans } = computeNight(observer, date);
+    const moonlessMs = moonlessSpans.reduce((totalMs, span) => totalMs + getDurationMs(span), 0);
+    summaries.push({
+      date,
+      moonPhase: computeMoonPhase(new Date(frame.midnightMs)),
+      darkHours: darkness ? getDurationMs(darkness) / millisecondsInHour : 0,
+      moonlessHours: moonlessMs / millisecondsInHour,
+    });
+    yield;
+  }
+  return summaries;
+}

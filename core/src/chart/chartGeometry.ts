@@ -1,0 +1,45 @@
+import type { Night } from '../astronomy/night';
+import { type ChartLabel, layOutLabels } from './labels';
+import { buildConstellationPath, buildMilkyWayPaths, type MilkyWayPath } from './linePaths';
+import { type ChartMarker, listMarkers } from './markers';
+import { createChartProjection } from './projection';
+import { buildStarPaths, type StarPath } from './starPaths';
+import type { ChartCircle, ChartViewport } from './viewport';
+
+const DEFAULT_LABEL_FONT_SIZE = 11;
+
+export type ChartOptions = {
+  /** The size at which labels will be drawn, in view units. */
+  labelFontSize?: number;
+  /** This object is marked at any zoom, and its label is positioned first. */
+  selectedObjectId?: string;
+};
+
+/** Everything above the horizon and inside the view, in drawing order. */
+export type ChartGeometry = {
+  horizon: ChartCircle;
+  milkyWayPaths: MilkyWayPath[];
+  constellationPath: string;
+  starPaths: StarPath[];
+  markers: ChartMarker[];
+  labels: ChartLabel[];
+};
+
+/** `time` must be in `night` or in the daytime that precedes it. */
+export function computeChartGeometry(
+  night: Night,
+  time: Date,
+  viewport: ChartViewport,
+  { labelFontSize = DEFAULT_LABEL_FONT_SIZE, selectedObjectId }: ChartOptions = {},
+): ChartGeometry {
+  const projection = createChartProjection(night.frame, time, viewport);
+  const markers = listMarkers(night.frame, time, projection, selectedObjectId);
+  return {
+    horizon: projection.horizon,
+    milkyWayPaths: buildMilkyWayPaths(projection),
+    constellationPath: buildConstellationPath(projection),
+    starPaths: buildStarPaths(projection),
+    markers,
+    labels: layOutLabels(projection, markers, labelFontSize, selectedObjectId),
+  };
+}
