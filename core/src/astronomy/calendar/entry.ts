@@ -1,0 +1,41 @@
+import type { DisplayZone } from '../../time/timeZone';
+import type { Observer } from '../observer';
+import type { BodyName } from '../positions';
+import type { Ephemeris } from './ephemeris';
+
+export type SkyCalendarEntryType =
+  'moon_quarter' | 'conjunction' | 'opposition' | 'occultation' | 'meteor_shower' | 'eclipse';
+
+export type EntryVisibility = {
+  /** Whether the observer can see the event in a clear sky. */
+  isVisible: boolean;
+  visibilityNote: string;
+};
+
+export type SkyCalendarEntry = EntryVisibility & {
+  /** The same for every observer and zone. */
+  id: string;
+  type: SkyCalendarEntryType;
+  title: string;
+  peakAt: Date;
+  /** The first and last contacts of an occultation or an eclipse. */
+  startsAt?: Date;
+  endsAt?: Date;
+  /** Set on every solar eclipse. */
+  needsEyeSafetyWarning?: boolean;
+};
+
+export type CalendarContext = {
+  observer: Observer;
+  zone: DisplayZone;
+  gridTimesMs: number[];
+  ephemerides: Record<BodyName, Ephemeris>;
+};
+
+export type EntryTask = Generator<void, SkyCalendarEntry[]>;
+
+/** `geocentricTimeMs` must not depend on the observer, or the identifier would. */
+export function createEntryId(name: string, geocentricTimeMs: number): string {
+  const date = new Date(geocentricTimeMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return `${name.toLowerCase().replace(/ /g, '-')}-${date}`;
+}

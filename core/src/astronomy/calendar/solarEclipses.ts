@@ -1,0 +1,132 @@
+import {
+  EclipseKind,
+  type GlobalSolarEclipseInfo,
+  SearchGlobalSolarEclipse,
+} from 'astronomy-engine';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { computeBodyPosition } from '../positions';
+import {
+  type CalendarContext,
+  createEntryId,
+  type EntryTask,
+  type SkyCalendarEntry,
+} from './entry';
+import {
+  computeAngularRadiusDegrees,
+  EARTH_RADIUS_KM,
+  measureSeparationDegrees,
+  MOON_RADIUS_KM,
+  SUN_RADIUS_KM,
+} from './ephemeris';
+import { type DiscGeometry, findClosestApproachesMs, findLocalContacts } from './eventSearch';
+import {
+  createTimeFormatter,
+  describeCoverage,
+  describeEclipseSpan,
+  describeSkyPosition,
+  ECLIPSE_KIND_NAMES,
+  joinSentences,
+} from './notes';
+import { clampToSpanMs, findAboveHorizonSpan } from './viewingWindow';
+
+type Circumstances = Omit<SkyCalendarEntry, 'id' | 'type' | 'needsEyeSafetyWarning'>;
+
+function getLocalKind(geometry: DiscGeometry): EclipseKind {
+  const radiusExcessDegrees = geometry.moonRadiusDegrees - geometry.targetRadiusDegrees;
+  if (geometry.separationDegrees > Math.abs(radiusExcessDegrees)) return EclipseKind.Partial;
+  return radiusExcessDegrees >= 0 ? EclipseKind.Total : EclipseKind.Annular;
+}
+
+/** Area of the part of a circle beyond its common chord with another, `distance` away. */
+function computeSegmentArea(radius: number, otherRadius: number, distance: number): number {
+  const cosine = (distance ** 2 + radius ** 2 - otherRadius ** 2) / (2 * distance * radius);
+  // Clamping covers circles that are disjoint or nested.
+  const angle = 2 * Math.acos(Math.min(Math.max(cosine, -1), 1));
+  return (radius ** 2 * (angle - Math.sin(angle))) / 2;
+}
+
+function computeObscurationFraction(geometry: DiscGeometry): number {
+  const { separationDegrees, moonRadiusDegrees, targetRadiusDegrees } = geometry;
+  const overlapArea =
+    computeSegmentArea(moonRadiusDegrees, targetRadiusDegrees, separationDegrees) +
+    computeSegmentArea(targetRadiusDegrees, moonRadiusDegrees, separationDegrees);
+  return overlapArea / (Math.PI * targetRadiusDegrees ** 2);
+}
+
+function findGlobalEclipse(
+  { ephemerides }: CalendarContext,
+  approachMs: number,
+): GlobalSolarEclipseInfo | null {
+  const { Moon: moon, Sun: sun } = ephemerides;
+  const limitDegrees =
+    computeAngularRadiusDegrees(EARTH_RADIUS_KM + MOON_RADIUS_KM, moon(approachMs)) +
+    computeAngularRadiusDegrees(SUN_RADIUS_KM, sun(approachMs));
+  // SearchGlobalSolarEclipse takes no end date: without this test it would run on for months.
+  if (measureSeparationDegrees(moon, sun, approachMs) > limitDegrees) return null;
+  const eclipse = SearchGlobalSolarEclipse(new Date(approachMs - millisecondsInDay));
+  return eclipse.peak.date.getTime() < approachMs + millisecondsInDay ? eclipse : null;
+}
+
+/** SearchLocalSolarEclipse is not used: it blocks until it finds an eclipse, often years later. */
+function* findCircumstances(
+  { ephemerides, observer, zone }: CalendarContext,
+  eclipse: GlobalSolarEclipseInfo,
+): Generator<void, Circumstances> {
+  const sun = { ephemeris: ephemerides.Sun, radiusKm: SUN_RADIUS_KM };
+  const greatestAt = eclipse.peak.date;
+  const contacts = yield* findLocalContacts(ephemerides.Moon, sun, observer, greatestAt.getTime());
+  const visibleSpan = contacts && findAboveHorizonSpan('Sun', observer, contacts.span);
+  if (!contacts || !visibleSpan) {
+    const isSunDown =
+      contacts || computeBodyPosition('Sun', observer, greatestAt).altitudeDegrees < 0;
+    const cause = isSunDown ? 'the Sun is below the horizon' : "the Moon's shadow passes elsewhere";
+    return {
+      title: `${ECLIPSE_KIND_NAMES[eclipse.kind]} solar eclipse`,
+      peakAt: greatestAt,
+      isVisible: false,
+      visibilityNote: `Not visible from here: ${cause}.`,
+    };
+  }
+
+  const { peakAt, span, getGeometry } = contacts;
+  const deepestVisibleMs = clampToSpanMs(peakAt.getTime(), visibleSpan);
+  const geometry = getGeometry(deepestVisibleMs);
+  const kind = getLocalKind(geometry);
+  const coverage =
+    kind === EclipseKind.Total ? 'all' : describeCoverage(computeObscurationFraction(geometry));
+  const position = computeBodyPosition('Sun', observer, new Date(deepestVisibleMs));
+  const formatTime = createTimeFormatter(peakAt, zone);
+  return {
+    title: `${ECLIPSE_KIND_NAMES[kind]} solar eclipse`,
+    peakAt,
+    ...span,
+    isVisible: true,
+    visibilityNote: joinSentences(
+      describeEclipseSpan('Sun', span, visibleSpan, formatTime),
+      `At ${formatTime(deepestVisibleMs)} the Moon covers ${coverage} of the Sun, ${describeSkyPosition(position)}.`,
+      kind === EclipseKind.Partial &&
+        eclipse.kind !== kind &&
+        `The eclipse is ${eclipse.kind} elsewhere.`,
+    ),
+  };
+}
+
+/** A visible eclipse has its local type and times; any other has its global type and peak. */
+export function* findSolarEclipseEntries(context: CalendarContext): EntryTask {
+  const { ephemerides, gridTimesMs } = context;
+  const entries: SkyCalendarEntry[] = [];
+  for (const timeMs of findClosestApproachesMs(gridTimesMs, ephemerides.Moon, ephemerides.Sun)) {
+    yield;
+    const eclipse = findGlobalEclipse(context, timeMs);
+    if (!eclipse) continue;
+    yield;
+    entries.push({
+      id: createEntryId('solar eclipse', timeMs),
+      type: 'eclipse',
+      needsEyeSafetyWarning: true,
+      ...(yield* findCircumstances(context, eclipse)),
+    });
+  }
+  return entries;
+}
