@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { findHourAngleTimesMs, findSpansAbove } from '../altitudeSearch';
+import { findHighestTimeMs, findSpansAbove } from '../altitudeSearch';
 import { findSunBelowSpan } from '../darkness';
 import { createNightFrame, getPeriodDate, type NightFrame } from '../nightFrame';
 import type { Observer } from '../observer';
@@ -47,10 +47,8 @@ export function findViewingWindow(
   if (!nearest) return null;
 
   const { track, span } = nearest;
-  const boundsMs = [span.startsAt.getTime(), span.endsAt.getTime()];
-  const highest = [...boundsMs, ...findHourAngleTimesMs(track, 0, span)]
-    .map((timeMs) => ({ timeMs, ...computeTrackPosition(track, timeMs) }))
-    .reduce((best, point) => (point.altitudeDegrees > best.altitudeDegrees ? point : best));
+  const timeMs = findHighestTimeMs(track, span);
+  const highest = { timeMs, ...computeTrackPosition(track, timeMs) };
   return { frame: track.frame, span, highest };
 }
 

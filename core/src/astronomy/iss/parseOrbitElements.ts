@@ -1,7 +1,7 @@
 import type { OrbitElements } from '../../schemas/orbitElements';
 import { OrbitParseError } from './orbitFormat';
-import { parseOmmSets } from './parseOmm';
-import { parseTleSets } from './parseTle';
+import { parseOmmSets } from './parseOmmSets';
+import { parseTleSets } from './parseTleSets';
 
 export const MAX_ORBIT_TEXT_LENGTH = 200_000;
 
