@@ -1,5 +1,6 @@
 import type { EclipseKind } from 'astronomy-engine';
 
+import { PLANET_OBJECTS } from '../../catalog/solarSystem';
 import { formatTimeFrom } from '../../time/formatting';
 import type { DisplayZone } from '../../time/timeZone';
 import { getCompassDirection } from '../compass';
@@ -17,10 +18,7 @@ export const ECLIPSE_KIND_NAMES: Record<EclipseKind, string> = {
 
 const OVERHEAD_ALTITUDE_DEGREES = 80;
 
-const INSTRUMENT_NOTES: Record<string, string> = {
-  Uranus: 'Uranus needs binoculars.',
-  Neptune: 'Neptune needs a telescope.',
-};
+const INSTRUMENT_PHRASES = { binocular: 'binoculars', telescope: 'a telescope' };
 
 /** The formatter adds the weekday to a time that is not on the date of `peak`. */
 export function createTimeFormatter(peak: Date | number, zone: DisplayZone): TimeFormatter {
@@ -33,7 +31,9 @@ export function joinSentences(...sentences: (string | false | undefined)[]): str
 
 /** Returns undefined for an object that the unaided eye can see. */
 export function getInstrumentNote(objectName: string): string | undefined {
-  return INSTRUMENT_NOTES[objectName];
+  const planet = PLANET_OBJECTS.find(({ name }) => name === objectName);
+  if (!planet || planet.minInstrument === 'eye') return undefined;
+  return `${objectName} needs ${INSTRUMENT_PHRASES[planet.minInstrument]}.`;
 }
 
 export function describeSkyPosition(position: HorizontalPosition): string {

@@ -1,7 +1,6 @@
-import { MoonPhase } from 'astronomy-engine';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { normalizeSignedDegrees } from '../angles';
-import { PRINCIPAL_PHASE_NAMES } from '../moonPhase';
+import { listNextMoonQuarters } from '../moonQuarters';
 import { assessBodyVisibility } from './bodyVisibility';
 import {
   type CalendarContext,
@@ -9,8 +8,6 @@ import {
   type EntryTask,
   type SkyCalendarEntry,
 } from './entry';
-import { memoizeByTime } from './ephemeris';
-import { findRootsMs } from './eventSearch';
 
 const NEW_MOON_VISIBILITY = {
   isVisible: false,
@@ -18,20 +15,21 @@ const NEW_MOON_VISIBILITY = {
 };
 
 export function* findQuarterEntries(context: CalendarContext): EntryTask {
-  const getPhaseDegrees = memoizeByTime(MoonPhase);
+  const endMs = Math.max(...context.gridTimesMs);
   const entries: SkyCalendarEntry[] = [];
-  for (const [quarterIndex, title] of PRINCIPAL_PHASE_NAMES.entries()) {
-    const timesMs = findRootsMs(context.gridTimesMs, (timeMs) =>
-      normalizeSignedDegrees(getPhaseDegrees(timeMs) - 90 * quarterIndex),
-    );
-    for (const timeMs of timesMs) {
+  let searchStartMs = Math.min(...context.gridTimesMs);
+  while (searchStartMs < endMs) {
+    for (const { phaseName, time } of listNextMoonQuarters(new Date(searchStartMs))) {
+      const timeMs = time.getTime();
+      searchStartMs = timeMs + millisecondsInDay;
+      if (timeMs > endMs) break;
       yield;
       entries.push({
-        id: createEntryId(title, timeMs),
+        id: createEntryId(phaseName, timeMs),
         type: 'moon_quarter',
-        title,
-        peakAt: new Date(timeMs),
-        ...(title === 'New Moon'
+        title: phaseName,
+        peakAt: time,
+        ...(phaseName === 'New Moon'
           ? NEW_MOON_VISIBILITY
           : assessBodyVisibility(context, timeMs, 'Moon')),
       });

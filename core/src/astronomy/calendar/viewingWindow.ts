@@ -1,11 +1,11 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { findHighestTimeMs, findSpansAbove } from '../altitudeSearch';
 import { findSunBelowSpan } from '../darkness';
 import { createNightFrame, getPeriodDate, type NightFrame } from '../nightFrame';
 import type { Observer } from '../observer';
 import type { BodyName, HorizontalPosition } from '../positions';
-import type { TimeSpan } from '../timeSpan';
+import { getDurationMs, type TimeSpan } from '../timeSpan';
 import { computeTrackPosition, createBodyTrack, type Track } from '../track';
 
 /** A span in which an object is up in a dark sky, and its highest point in that span. */
@@ -16,6 +16,7 @@ export type ViewingWindow = {
 };
 
 const MIN_VIEWING_ALTITUDE_DEGREES = 5;
+const MIN_VIEWING_DURATION_MS = 15 * millisecondsInMinute;
 
 function createFrameAt(observer: Observer, timeMs: number): NightFrame {
   return createNightFrame(observer, getPeriodDate(observer, new Date(timeMs)));
@@ -43,7 +44,9 @@ export function findViewingWindow(
       distanceMs: Math.abs(clampToSpanMs(peakMs, span) - peakMs),
     }));
   });
-  const [nearest] = candidates.sort((first, second) => first.distanceMs - second.distanceMs);
+  const [nearest] = candidates
+    .filter(({ span }) => getDurationMs(span) >= MIN_VIEWING_DURATION_MS)
+    .sort((first, second) => first.distanceMs - second.distanceMs);
   if (!nearest) return null;
 
   const { track, span } = nearest;
