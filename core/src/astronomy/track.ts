@@ -67,13 +67,10 @@ function createInterpolator(frame: NightFrame, samples: number[]): (timeMs: numb
 
 /** Interpolates the geocentric vector, which is smooth, and applies parallax at each reading. */
 export function createBodyTrack(body: BodyName, frame: NightFrame): Track {
-  const isMoon = body === 'Moon';
-  const vectors = listSampleTimes(frame, isMoon ? 5 : 3).map((time) =>
+  const vectors = listSampleTimes(frame, body === 'Moon' ? 5 : 3).map((time) =>
     RotateVector(frame.precession, GeoVector(Body[body], time, true)),
   );
-  const magnitudes = listSampleTimes(frame, isMoon ? 3 : 1).map(
-    (time) => Illumination(Body[body], time).mag,
-  );
+  const magnitudes = listSampleTimes(frame, 3).map((time) => Illumination(Body[body], time).mag);
   const interpolateAxis = (axis: 'x' | 'y' | 'z'): ((timeMs: number) => number) =>
     createInterpolator(
       frame,

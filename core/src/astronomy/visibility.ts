@@ -7,7 +7,7 @@ import type { Night } from './night';
 import { getObjectTrack, memoizePerObject } from './objectTrack';
 import type { BodyPosition } from './positions';
 import { isWithinSpan, type TimeSpan } from './timeSpan';
-import { computeTrackPosition } from './track';
+import { computeTrackPosition, getTrackRange } from './track';
 
 // Below this altitude, extinction and terrain hide everything but the Moon.
 const MIN_VISIBLE_ALTITUDE_DEGREES = 3;
@@ -35,8 +35,11 @@ function findContrastSpan(night: Night, object: SkyObject, magnitude: number): T
 
 /** The spans in which `object` is visible, in time order. Only the Moon's include daytime. */
 export const getVisibleSpans = memoizePerObject((night: Night, object): TimeSpan[] => {
-  if (object.kind === 'moon') return night.moonUpSpans;
   const track = getObjectTrack(night.frame, object);
+  if (object.kind === 'moon') {
+    const range = { ...getTrackRange(night.frame), endsAt: night.timeline.endsAt };
+    return findSpansAbove(track, track.riseAltitudeDegrees, range);
+  }
   const contrastSpan = findContrastSpan(night, object, track.getMagnitude(night.frame.midnightMs));
   return contrastSpan ? findSpansAbove(track, MIN_VISIBLE_ALTITUDE_DEGREES, contrastSpan) : [];
 });

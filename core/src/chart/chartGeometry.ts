@@ -15,7 +15,7 @@ export type ChartOptions = {
   selectedObjectId?: string;
 };
 
-/** Everything above the horizon and inside the view, in drawing order. */
+/** In drawing order. Paths cover the sky above the horizon; markers and labels, only the view. */
 export type ChartGeometry = {
   horizon: ChartCircle;
   milkyWayPaths: MilkyWayPath[];

@@ -49,7 +49,7 @@ const CONSTELLATION_ANCHORS = (constellationRecords as [string, number, number, 
   ([name, rightAscensionDegrees, declinationDegrees, rank]) => ({
     name,
     vector: createUnitVector(rightAscensionDegrees, declinationDegrees),
-    minZoom: rank + 0.5,
+    minDetailLevel: rank + 0.5,
   }),
 );
 
@@ -75,15 +75,18 @@ function createMarkerRequest(
   };
 }
 
-function listConstellationRequests({ viewport, projectVector }: ChartProjection): LabelRequest[] {
-  return CONSTELLATION_ANCHORS.filter(({ minZoom }) => viewport.zoom >= minZoom).flatMap(
-    ({ name, vector }) => {
-      const point = projectVector(vector);
-      if (!point) return [];
-      const subject = { x: point.x, y: point.y, radius: 0 };
-      return { text: name, kind: 'constellation', subject, placements: CONSTELLATION_PLACEMENTS };
-    },
-  );
+function listConstellationRequests({
+  detailLevel,
+  projectVector,
+}: ChartProjection): LabelRequest[] {
+  return CONSTELLATION_ANCHORS.filter(
+    ({ minDetailLevel }) => detailLevel >= minDetailLevel,
+  ).flatMap(({ name, vector }) => {
+    const point = projectVector(vector);
+    if (!point) return [];
+    const subject = { x: point.x, y: point.y, radius: 0 };
+    return { text: name, kind: 'constellation', subject, placements: CONSTELLATION_PLACEMENTS };
+  });
 }
 
 function createBounds(x: number, y: number, halfWidth: number, halfHeight: number): LabelBounds {

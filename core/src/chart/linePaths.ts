@@ -1,12 +1,7 @@
 import constellationRecords from '../catalog/data/constellationLines.json';
 import milkyWayRecords from '../catalog/data/milkyWay.json';
 import { RADIANS_PER_DEGREE } from '../geography/coordinates';
-import {
-  type ChartProjection,
-  createUnitVector,
-  formatPathPoint,
-  type UnitVector,
-} from './projection';
+import { type ChartProjection, createUnitVector, type UnitVector } from './projection';
 
 type PolylineRecord = [rightAscensionDegrees: number, declinationDegrees: number][];
 
@@ -43,20 +38,22 @@ function findHorizonIntersection(
 
 function buildClippedPath(
   polylines: UnitVector[][],
-  { projectVector, zenith }: ChartProjection,
+  { projectToPathPoint, zenith }: ChartProjection,
 ): string {
   let path = '';
   for (const polyline of polylines) {
     let previousVector: UnitVector | null = null;
     let isDrawing = false;
     for (const vector of polyline) {
-      const point = projectVector(vector);
+      const point = projectToPathPoint(vector);
       const isAboveHorizon = point !== null;
       if (previousVector && isAboveHorizon !== isDrawing) {
-        const crossing = projectVector(findHorizonIntersection(previousVector, vector, zenith));
-        if (crossing) path += (isDrawing ? 'L' : 'M') + formatPathPoint(crossing);
+        const crossing = projectToPathPoint(
+          findHorizonIntersection(previousVector, vector, zenith),
+        );
+        if (crossing) path += (isDrawing ? 'L' : 'M') + crossing;
       }
-      if (point) path += (previousVector ? 'L' : 'M') + formatPathPoint(point);
+      if (point) path += (previousVector ? 'L' : 'M') + point;
       previousVector = vector;
       isDrawing = isAboveHorizon;
     }

@@ -2,9 +2,10 @@ import type { NightFrame } from '../astronomy/nightFrame';
 import { getObjectTrack } from '../astronomy/objectTrack';
 import { computeTrackPosition } from '../astronomy/track';
 import { SKY_OBJECTS } from '../catalog/catalog';
+import { FIRST_MAGNITUDE_STARS } from '../catalog/namedStars';
 import { isSolarSystemObject, type SkyObject } from '../catalog/skyObject';
 import { type ChartProjection, createUnitVector, isInsideView } from './projection';
-import { getStarRadius, getSymbolScale } from './starPaths';
+import { getStarRadius } from './starPaths';
 import { type ChartCircle, type ChartPoint, projectPosition } from './viewport';
 
 /** Half of a 44-unit touch target. */
@@ -14,9 +15,9 @@ const ALL_SKY_LANDMARK_IDS = ['polaris', 'm45'];
 /** A selectable object. A star's dot is already in the star paths; other kinds need a symbol. */
 export type ChartMarker = ChartCircle & { object: SkyObject };
 
-function getMinZoom(object: SkyObject): number {
+function getMinDetailLevel(object: SkyObject): number {
   if (ALL_SKY_LANDMARK_IDS.includes(object.id)) return 1;
-  if (object.kind === 'star') return object.magnitude < 1.3 ? 1 : Math.min(object.magnitude, 2.5);
+  if (object.kind === 'star') return FIRST_MAGNITUDE_STARS.includes(object) ? 1 : 2.5;
   if (object.kind === 'deep_sky') return object.isHighlight ? 2 : 4.5;
   return object.minInstrument === 'eye' ? 1 : 2;
 }
@@ -29,7 +30,7 @@ function getMarkerRadius(object: SkyObject): number {
 
 const MARKER_CANDIDATES = SKY_OBJECTS.map((object) => ({
   object,
-  minZoom: getMinZoom(object),
+  minDetailLevel: getMinDetailLevel(object),
   radius: getMarkerRadius(object),
   vector: isSolarSystemObject(object)
     ? null
@@ -43,18 +44,17 @@ export function listMarkers(
   projection: ChartProjection,
   selectedObjectId: string | undefined,
 ): ChartMarker[] {
-  const { viewport, horizon, projectVector } = projection;
+  const { viewport, horizon, detailLevel, symbolScale, projectVector } = projection;
   const projectBody = (object: SkyObject): ChartPoint | null => {
     const position = computeTrackPosition(getObjectTrack(frame, object), time.getTime());
     if (position.altitudeDegrees < 0) return null;
     return projectPosition(position, horizon, viewport.facingAzimuthDegrees);
   };
 
-  const symbolScale = getSymbolScale(viewport.zoom);
   const markers: ChartMarker[] = [];
-  for (const { object, minZoom, radius, vector } of MARKER_CANDIDATES) {
+  for (const { object, minDetailLevel, radius, vector } of MARKER_CANDIDATES) {
     const isSelected = object.id === selectedObjectId;
-    if (viewport.zoom < minZoom && !isSelected) continue;
+    if (detailLevel < minDetailLevel && !isSelected) continue;
     const point = vector ? projectVector(vector) : projectBody(object);
     if (!point || !isInsideView(point, viewport)) continue;
     const marker = { object, x: point.x, y: point.y, radius: radius * symbolScale };

@@ -1,6 +1,7 @@
 import { getSiderealDegrees, type NightFrame } from '../astronomy/nightFrame';
 import { computeHorizontalPosition, precessToDate } from '../astronomy/positions';
 import { RADIANS_PER_DEGREE } from '../geography/coordinates';
+import { formatPathPoint } from './pathFormat';
 import {
   type ChartCircle,
   type ChartPoint,
@@ -10,14 +11,25 @@ import {
 
 export type UnitVector = { x: number; y: number; z: number };
 
+/** Returns null for a direction below the horizon. */
+type Projector<Point> = (vector: UnitVector) => Point | null;
+
 /** Maps J2000 unit vectors to the view at one instant. */
 export type ChartProjection = {
   viewport: ChartViewport;
   horizon: ChartCircle;
+  /** 1 for an all-sky chart on a phone, rising in proportion to the horizon's radius. */
+  detailLevel: number;
+  /** Symbols grow more slowly than the sky, so that zooming in separates them. */
+  symbolScale: number;
   zenith: UnitVector;
-  /** Returns null for a direction below the horizon. */
-  projectVector: (vector: UnitVector) => ChartPoint | null;
+  projectVector: Projector<ChartPoint>;
+  /** Returns SVG path coordinates without allocating a point. */
+  projectToPathPoint: Projector<string>;
 };
+
+const ALL_SKY_HORIZON_RADIUS = 160;
+const SYMBOL_SCALE_EXPONENT = 0.3;
 
 // Admits a point that was computed to lie on the horizon, despite rounding.
 const HORIZON_SINE_TOLERANCE = -1e-9;
@@ -54,28 +66,31 @@ export function createChartProjection(
   const { x: frontZ, y: rightZ, z: upZ } = convertAxis(0, 90);
   const horizon = getHorizonCircle(viewport);
   const { x: zenithX, y: zenithY, radius } = horizon;
+  const detailLevel = Math.max(radius / ALL_SKY_HORIZON_RADIUS, 1);
+
+  function createProjector<Point>(createPoint: (x: number, y: number) => Point): Projector<Point> {
+    return ({ x, y, z }) => {
+      const altitudeSine = x * upX + y * upY + z * upZ;
+      if (altitudeSine < HORIZON_SINE_TOLERANCE) return null;
+      const scale = radius / (1 + altitudeSine);
+      return createPoint(
+        zenithX + scale * (x * rightX + y * rightY + z * rightZ),
+        zenithY + scale * (x * frontX + y * frontY + z * frontZ),
+      );
+    };
+  }
 
   return {
     viewport,
     horizon,
+    detailLevel,
+    symbolScale: detailLevel ** SYMBOL_SCALE_EXPONENT,
     zenith: { x: upX, y: upY, z: upZ },
-    projectVector: ({ x, y, z }) => {
-      const altitudeSine = x * upX + y * upY + z * upZ;
-      if (altitudeSine < HORIZON_SINE_TOLERANCE) return null;
-      const scale = radius / (1 + altitudeSine);
-      return {
-        x: zenithX + scale * (x * rightX + y * rightY + z * rightZ),
-        y: zenithY + scale * (x * frontX + y * frontY + z * frontZ),
-      };
-    },
+    projectVector: createProjector((x, y) => ({ x, y })),
+    projectToPathPoint: createProjector(formatPathPoint),
   };
 }
 
 export function isInsideView(point: ChartPoint, viewport: ChartViewport): boolean {
   return point.x >= 0 && point.y >= 0 && point.x <= viewport.width && point.y <= viewport.height;
-}
-
-/** Formats a point for an SVG path, to a tenth of a unit. */
-export function formatPathPoint({ x, y }: ChartPoint): string {
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }

@@ -1,12 +1,6 @@
 import records from '../catalog/data/stars.json';
 import { classifyStarColor, type StarColor } from '../catalog/skyObject';
-import {
-  type ChartProjection,
-  createUnitVector,
-  formatPathPoint,
-  isInsideView,
-  type UnitVector,
-} from './projection';
+import { type ChartProjection, createUnitVector, type UnitVector } from './projection';
 
 /** Stars of one size and colour. Stroke `path` with round caps: each subpath is one dot. */
 export type StarPath = {
@@ -52,24 +46,18 @@ function createStarBuckets(): StarBucket[] {
 
 const STAR_BUCKETS = createStarBuckets();
 
-/** Symbols grow more slowly than the sky, so that zooming in separates them. */
-export function getSymbolScale(zoom: number): number {
-  return zoom ** 0.3;
-}
-
-/** The radius of a star's dot at zoom 1. */
+/** The radius of a star's dot on the all-sky chart. */
 export function getStarRadius(magnitude: number): number {
   return getSizeClass(magnitude).diameter / 2;
 }
 
-export function buildStarPaths({ projectVector, viewport }: ChartProjection): StarPath[] {
-  const symbolScale = getSymbolScale(viewport.zoom);
+export function buildStarPaths({ projectToPathPoint, symbolScale }: ChartProjection): StarPath[] {
   return STAR_BUCKETS.map(({ id, sizeClass, color, vectors }) => {
     let path = '';
     for (const vector of vectors) {
-      const point = projectVector(vector);
+      const point = projectToPathPoint(vector);
       // The length is not zero because renderers differ on whether an empty subpath has caps.
-      if (point && isInsideView(point, viewport)) path += `M${formatPathPoint(point)}h.01`;
+      if (point) path += `M${point}h.01`;
     }
     const { diameter, opacity } = sizeClass;
     return { id, path, strokeWidth: diameter * symbolScale, opacity, color };

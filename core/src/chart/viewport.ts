@@ -3,7 +3,7 @@ import { normalizeDegrees } from '../astronomy/angles';
 import { RADIANS_PER_DEGREE } from '../geography/coordinates';
 
 export const MAX_CHART_ZOOM = 8;
-const FINDER_ZOOM = 4;
+const FINDER_ZOOM = 6;
 
 /** Space for the compass letters between the horizon and the edge of the view at zoom 1. */
 const HORIZON_MARGIN = 20;
