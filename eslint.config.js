@@ -60,7 +60,18 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],
-    rules: { eqeqeq: 'error', '@typescript-eslint/consistent-type-imports': 'error' },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      // Libraries take their global types through declaration merging.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-invalid-void-type': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -69,6 +80,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['core/src/**'], [matchWorkspaces('mobile', 'server'), '^(node:|react|expo)']),
   restrictImports(['server/src/**'], [matchWorkspaces('mobile'), '^(react|expo)']),
   restrictImports(['mobile/*.{ts,tsx}', 'mobile/src/**'], [matchWorkspaces('server')]),

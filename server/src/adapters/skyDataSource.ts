@@ -1,0 +1,7 @@
+import type { Database } from '../database/connection';
+
+export type SkyDataSource = { database: Database };
+
+export function createDatabaseSkyDataSource(database: Database): SkyDataSource {
+  return { database };
+}

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const importForecastCommand = new Command('import-forecast');

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const importOrbitCommand = new Command('import-orbit');

@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+
+import { insertAdmin, insertMember } from '../support/insertMember';
+import { setUpTestBackend } from '../support/setUpTestBackend';
+
+const { database, sendRequest, runAsMember, logLines } = await setUpTestBackend();
+
+it('reports a healthy database', async () => {
+  const response = await sendRequest('GET', '/health');
+
+  expect(response.json()).toEqual({ status: 'ok' });
+});
+
+it('recovers after every database connection is terminated', async () => {
+  await Promise.all([sendRequest('GET', '/health'), sendRequest('GET', '/health')]);
+
+  await sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where usename = current_user and pid <> pg_backend_pid()`.execute(database);
+
+  await expect.poll(async () => (await sendRequest('GET', '/health')).statusCode).toBe(200);
+});
+
+it('returns 304 with no body for unchanged public data', async () => {
+  const { etag } = (await sendRequest('GET', '/society')).headers;
+
+  const response = await sendRequest('GET', '/society', { headers: { 'if-none-match': etag } });
+
+  expect([response.statusCode, response.body]).toEqual([304, '']);
+});
+
+it('forbids HTTP caches to store a response to a member', async () => {
+  const member = await insertMember(database);
+
+  const response = await sendRequest('GET', '/society', { member });
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
+it('returns 401 for an unknown token', async () => {
+  const response = await sendRequest('GET', '/society', { member: { token: 'unknown' } });
+
+  expect(response.statusCode).toBe(401);
+});
+
+it('generates the OpenAPI document from the route schemas', async () => {
+  const { paths } = (await sendRequest('GET', '/openapi.json')).json();
+
+  const { schema } = paths['/society'].get.responses[200].content['application/json'];
+  expect(schema.required).toEqual(['name', 'contactEmail']);
+});
+
+it.each(['/unknown?lat=24.82', '/%E0%A4?lat=24.82'])(
+  'keeps the query string of %s out of the log',
+  async (url) => {
+    await sendRequest('GET', url);
+
+    expect(logLines.join()).not.toContain('lat=');
+  },
+);
+
+it("hides other members' rows from the restricted role", async () => {
+  const member = await insertMember(database);
+  await insertMember(database);
+
+  const rows = await runAsMember(member, (transaction) =>
+    transaction.selectFrom('members').select('id').execute(),
+  );
+
+  expect(rows).toEqual([{ id: member.id }]);
+});
+
+it("hides other members' rows from a suspended admin", async () => {
+  const admin = await insertAdmin(database, { status: 'suspended' });
+  await insertMember(database);
+
+  const rows = await runAsMember(admin, (transaction) =>
+    transaction.selectFrom('members').select('id').execute(),
+  );
+
+  expect(rows).toEqual([{ id: admin.id }]);
+});
+
+it('enables row-level security on every table', async () => {
+  const { rows } = await sql`
+    select tablename from pg_tables
+    where schemaname = 'public' and not rowsecurity and tablename not like 'kysely%'`.execute(
+    database,
+  );
+
+  expect(rows).toEqual([]);
+});
