@@ -81,6 +81,8 @@ export default defineConfig(
     },
   },
   { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['core/src/**'], [matchWorkspaces('mobile', 'server'), '^(node:|react|expo)']),
   restrictImports(['server/src/**'], [matchWorkspaces('mobile'), '^(react|expo)']),
   restrictImports(['mobile/*.{ts,tsx}', 'mobile/src/**'], [matchWorkspaces('server')]),

@@ -1,0 +1,13 @@
+import { useMemberRefresh } from './account/useMemberRefresh';
+import { useEventReminders } from './events/useEventReminders';
+import { useDraftSync } from './journal/useDraftSync';
+import { useLocationRefresh } from './location/useLocationRefresh';
+
+/** Runs the effects that belong to no screen. A component of its own, so they re-render nothing. */
+export function BackgroundSync(): null {
+  useMemberRefresh();
+  useLocationRefresh();
+  useEventReminders();
+  useDraftSync();
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CurrentChallengeSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SkyDataNotices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadSection(): null {
+  return null;
+}

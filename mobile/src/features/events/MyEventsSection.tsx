@@ -1,0 +1,3 @@
+export function MyEventsSection(): null {
+  return null;
+}

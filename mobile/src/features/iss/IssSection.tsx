@@ -1,0 +1,3 @@
+export function IssSection(): null {
+  return null;
+}

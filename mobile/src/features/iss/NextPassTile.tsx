@@ -1,0 +1,3 @@
+export function NextPassTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingPhotosSection(): null {
+  return null;
+}

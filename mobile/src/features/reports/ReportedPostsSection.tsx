@@ -1,0 +1,3 @@
+export function ReportedPostsSection(): null {
+  return null;
+}

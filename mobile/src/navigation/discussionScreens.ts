@@ -1,0 +1,5 @@
+import { DiscussionsScreen } from '@/screens/community/DiscussionsScreen';
+
+export const discussionScreens = {
+  Discussions: DiscussionsScreen,
+};

@@ -1,0 +1,14 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+
+type Props = StaticScreenProps<{ challengeId: string }>;
+
+export function ChallengeScreen({ route }: Props): ReactElement {
+  return (
+    <ScreenLayout key={JSON.stringify(route.params)} eyebrow="Atiya" title="Challenge">
+      {null}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,14 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+
+type Props = StaticScreenProps<{ photoId: string }>;
+
+export function PhotoViewerScreen({ route }: Props): ReactElement {
+  return (
+    <ScreenLayout key={JSON.stringify(route.params)} eyebrow="Atiya" title="PhotoViewer">
+      {null}
+    </ScreenLayout>
+  );
+}

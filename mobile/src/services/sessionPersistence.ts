@@ -1,0 +1,41 @@
+import { getAccessState } from '@atiya/core/rules/access';
+import { type Session, sessionSchema } from '@atiya/core/schemas/member';
+
+import type { DeviceAdapters } from '@/device/DeviceAdapters';
+import { setSession, useSessionStore } from '@/state/sessionStore';
+
+import { showErrorToast } from './errorToasts';
+import { queryClient } from './queryClient';
+
+export const SESSION_STORAGE_KEY = 'atiya.session';
+
+const MEMBER_QUERIES = { queryKey: ['member'] } as const;
+
+export async function restoreSession({ secureStore }: DeviceAdapters): Promise<void> {
+  const storedSession = await secureStore.getItem(SESSION_STORAGE_KEY);
+  setSession(storedSession === null ? null : sessionSchema.parse(JSON.parse(storedSession)));
+}
+
+export function clearMemberQueries(): void {
+  queryClient.removeQueries(MEMBER_QUERIES);
+}
+
+function getSessionAccessState(session: Session | null): string {
+  return getAccessState(session?.member ?? null);
+}
+
+/** Saves each session change and clears the previous member's data. Returns a function that stops it. */
+export function watchSession({ secureStore, files }: DeviceAdapters): () => void {
+  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    const storageWrite = session
+      ? secureStore.setItem(SESSION_STORAGE_KEY, JSON.stringify(session))
+      : Promise.all([secureStore.removeItem(SESSION_STORAGE_KEY), files.deleteTemporaryFiles()]);
+    storageWrite.catch(showErrorToast);
+
+    if (session?.member.id !== previousSession?.member.id) {
+      clearMemberQueries();
+    } else if (getSessionAccessState(session) !== getSessionAccessState(previousSession)) {
+      void queryClient.invalidateQueries(MEMBER_QUERIES);
+    }
+  });
+}
