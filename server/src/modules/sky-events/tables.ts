@@ -1,1 +1,4 @@
-export type SkyEventTables = object;
+import type { SkyEventInput } from '@atiya/core/schemas/skyEvent';
+import type { Generated } from 'kysely';
+
+export type SkyEventTables = { skyEvents: SkyEventInput & { id: Generated<string> } };

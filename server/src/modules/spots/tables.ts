@@ -1,1 +1,7 @@
-export type SpotTables = object;
+import type { SpotInput } from '@atiya/core/schemas/spot';
+import type { Generated } from 'kysely';
+
+export type SpotTables = {
+  spots: SpotInput & { id: Generated<string> };
+  loadedContent: { key: string };
+};

@@ -1,0 +1,21 @@
+import type { Spot } from '@atiya/core/schemas/spot';
+
+import type { Database } from '../../database/connection';
+
+/** Darkest first. The list is not paginated, because the app keeps all of it for offline use. */
+export function listSpots(database: Database): Promise<Spot[]> {
+  return database.selectFrom('spots').selectAll().orderBy('bortle').orderBy('name').execute();
+}
+
+export function upsertSpot(database: Database, spot: Spot): Promise<Spot> {
+  return database
+    .insertInto('spots')
+    .values(spot)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(spot))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteSpot(database: Database, spotId: string): Promise<void> {
+  await database.deleteFrom('spots').where('id', '=', spotId).execute();
+}
