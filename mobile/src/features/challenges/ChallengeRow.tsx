@@ -1,0 +1,24 @@
+import type { Challenge } from '@atiya/core/schemas/challenge';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+
+import { formatChallengeMonth } from './challengeText';
+
+type Props = { challenge: Challenge };
+
+/** Belongs inside a RowGroup, and opens the challenge. */
+export function ChallengeRow({ challenge }: Props): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      leading={<IconTile icon="trophy-outline" size={52} />}
+      title={`${formatChallengeMonth(challenge.month, 'longMonth')} challenge`}
+      subtitle={challenge.goal}
+      onPress={() => navigation.navigate('Challenge', { challengeId: challenge.id })}
+    />
+  );
+}
