@@ -116,6 +116,7 @@ export function createFakeDevice(overrides: Partial<FakeDeviceState> = {}): Fake
       },
       createUploadPart: async (uri) => new Blob([uri]),
       persistFile: async (uri) => uri,
+      getPersistedFileUri: (fileName) => fileName,
       deleteFile: async () => {},
       deleteTemporaryFiles: async () => {},
     },

@@ -62,9 +62,11 @@ export type FileAdapter = {
   pickDocument(): Promise<{ byteCount: number; readText(): Promise<string> } | null>;
   /** Returns the FormData value that uploads the JPEG at `uri`. */
   createUploadPart(uri: string): Promise<Blob>;
-  /** Copies a cached file to storage that the system never clears, and returns the new URI. */
+  /** Copies a cached file to storage that the system never clears, and returns its name there. */
   persistFile(uri: string): Promise<string>;
-  deleteFile(uri: string): Promise<void>;
+  /** The result must not be stored: iOS moves the app's directories when the app is updated. */
+  getPersistedFileUri(fileName: string): string;
+  deleteFile(fileName: string): Promise<void>;
   /** Deletes the copies that picking, converting and sharing files leave in the cache. */
   deleteTemporaryFiles(): Promise<void>;
 };
