@@ -6,11 +6,7 @@ import { createChartProjection } from './projection';
 import { buildStarPaths, type StarPath } from './starPaths';
 import type { ChartCircle, ChartViewport } from './viewport';
 
-const DEFAULT_LABEL_FONT_SIZE = 11;
-
 export type ChartOptions = {
-  /** The size at which labels will be drawn, in view units. */
-  labelFontSize?: number;
   /** This object is marked at any zoom, and its label is positioned first. */
   selectedObjectId?: string;
 };
@@ -30,7 +26,7 @@ export function computeChartGeometry(
   night: Night,
   time: Date,
   viewport: ChartViewport,
-  { labelFontSize = DEFAULT_LABEL_FONT_SIZE, selectedObjectId }: ChartOptions = {},
+  { selectedObjectId }: ChartOptions = {},
 ): ChartGeometry {
   const projection = createChartProjection(night.frame, time, viewport);
   const markers = listMarkers(night.frame, time, projection, selectedObjectId);
@@ -40,6 +36,6 @@ export function computeChartGeometry(
     constellationPath: buildConstellationPath(projection),
     starPaths: buildStarPaths(projection),
     markers,
-    labels: layOutLabels(projection, markers, labelFontSize, selectedObjectId),
+    labels: layOutLabels(projection, markers, selectedObjectId),
   };
 }

@@ -5,6 +5,8 @@ import type { ChartMarker } from './markers';
 import { type ChartProjection, createUnitVector } from './projection';
 import { type ChartCircle, type ChartPoint, type ChartViewport, projectPosition } from './viewport';
 
+export const LABEL_FONT_SIZE = 11;
+
 // Text cannot be measured here, so widths are an upper estimate for a proportional typeface.
 const CHARACTER_WIDTH_EM = 0.58;
 const LINE_HEIGHT_EM = 1.2;
@@ -93,20 +95,16 @@ function createBounds(x: number, y: number, halfWidth: number, halfHeight: numbe
   return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
 }
 
-function createLabel(
-  { text, kind, subject }: LabelRequest,
-  placement: Placement,
-  fontSize: number,
-): ChartLabel {
-  const halfWidth = (Math.max(text.length * CHARACTER_WIDTH_EM, 1) * fontSize) / 2;
-  const halfHeight = (LINE_HEIGHT_EM * fontSize) / 2;
+function createLabel({ text, kind, subject }: LabelRequest, placement: Placement): ChartLabel {
+  const halfWidth = (Math.max(text.length * CHARACTER_WIDTH_EM, 1) * LABEL_FONT_SIZE) / 2;
+  const halfHeight = (LINE_HEIGHT_EM * LABEL_FONT_SIZE) / 2;
   const x = subject.x + placement.x * (subject.radius + MARKER_GAP);
   const centerY = subject.y + placement.y * (subject.radius + MARKER_GAP + halfHeight);
   return {
     text,
     kind,
     x,
-    y: centerY + BASELINE_OFFSET_EM * fontSize,
+    y: centerY + BASELINE_OFFSET_EM * LABEL_FONT_SIZE,
     textAnchor: placement.textAnchor,
     bounds: createBounds(x + placement.x * halfWidth, centerY, halfWidth, halfHeight),
   };
@@ -127,7 +125,6 @@ function isAreaAvailable(
 export function layOutLabels(
   projection: ChartProjection,
   markers: ChartMarker[],
-  fontSize: number,
   selectedObjectId: string | undefined,
 ): ChartLabel[] {
   const markerRequests = markers.map((marker) =>
@@ -145,7 +142,7 @@ export function layOutLabels(
   const labels: ChartLabel[] = [];
   for (const request of requests) {
     for (const placement of request.placements) {
-      const label = createLabel(request, placement, fontSize);
+      const label = createLabel(request, placement);
       if (!isAreaAvailable(label.bounds, obstacles, projection.viewport)) continue;
       labels.push(label);
       obstacles.push(label.bounds);

@@ -37,14 +37,18 @@ export function createFinderViewport(
   return { width, height, zoom: FINDER_ZOOM, center, facingAzimuthDegrees: center.azimuthDegrees };
 }
 
+/** The distance from the zenith at which `altitudeDegrees` is drawn. */
+export function getAltitudeRadius(altitudeDegrees: number, horizon: ChartCircle): number {
+  return horizon.radius * Math.tan(((90 - altitudeDegrees) / 2) * RADIANS_PER_DEGREE);
+}
+
 /** Stereographic projection from the nadir, which maps the horizon to the circle `horizon`. */
 export function projectPosition(
   position: HorizontalPosition,
   horizon: ChartCircle,
   facingAzimuthDegrees: number,
 ): ChartPoint {
-  const distance =
-    horizon.radius * Math.tan(((90 - position.altitudeDegrees) / 2) * RADIANS_PER_DEGREE);
+  const distance = getAltitudeRadius(position.altitudeDegrees, horizon);
   const angle = (position.azimuthDegrees - facingAzimuthDegrees) * RADIANS_PER_DEGREE;
   return { x: horizon.x + distance * Math.sin(angle), y: horizon.y + distance * Math.cos(angle) };
 }
