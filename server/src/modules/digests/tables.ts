@@ -1,1 +1,4 @@
-export type DigestTables = object;
+import type { DigestInput } from '@atiya/core/schemas/digest';
+import type { Generated } from 'kysely';
+
+export type DigestTables = { digests: DigestInput & { id: Generated<string> } };

@@ -1,1 +1,6 @@
-export type FeaturedImageTables = object;
+import type { FeaturedImageInput } from '@atiya/core/schemas/featuredImage';
+import type { Generated } from 'kysely';
+
+export type FeaturedImageTables = {
+  featuredImages: FeaturedImageInput & { id: Generated<string> };
+};

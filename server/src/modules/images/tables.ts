@@ -1,1 +1,5 @@
-export type ImageTables = object;
+import type { Generated } from 'kysely';
+
+export type ImageTables = {
+  images: { id: Generated<string>; storagePath: string; createdAt: Generated<string> };
+};
