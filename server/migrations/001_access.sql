@@ -25,7 +25,10 @@ create table members (
   status text not null default 'approved' check (status in ('applicant', 'approved', 'suspended')),
   email_verified boolean not null default false,
   role text not null default 'member' check (role in ('member', 'admin')),
-  joined_at timestamptz(3) not null
+  joined_at timestamptz(3) not null,
+  -- The privacy notice and community rules accepted at sign-up.
+  terms_version date,
+  terms_accepted_at timestamptz(3)
 );
 
 create index members_page_index on members (joined_at, id);

@@ -33,3 +33,30 @@ export async function findMemberByToken(database: Database, token: string): Prom
     .executeTakeFirst();
   return member ?? null;
 }
+
+export function findMemberByEmail(database: Database, email: string): Promise<Member | undefined> {
+  return database
+    .selectFrom('members')
+    .select(MEMBER_COLUMNS)
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+export async function revokeSession(database: Database, token: string): Promise<void> {
+  await database.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+}
+
+/** Removes a member's password, codes and sessions, except the session of `retainedToken`. */
+export async function revokeCredentials(
+  transaction: Database,
+  memberId: string,
+  retainedToken = '',
+): Promise<void> {
+  await transaction.deleteFrom('passwords').where('memberId', '=', memberId).execute();
+  await transaction.deleteFrom('emailCodes').where('memberId', '=', memberId).execute();
+  await transaction
+    .deleteFrom('sessions')
+    .where('memberId', '=', memberId)
+    .where('tokenHash', '<>', hashToken(retainedToken))
+    .execute();
+}

@@ -1,5 +1,11 @@
+import type { Application } from '@atiya/core/schemas/application';
 import type { Member } from '@atiya/core/schemas/member';
 import type { Generated } from 'kysely';
+
+export type CodePurpose = 'verification' | 'reset';
+
+/** A password attempt, or a code that was sent. */
+export type RateLimitKind = 'password' | CodePurpose;
 
 export type AccountTables = {
   members: {
@@ -11,6 +17,34 @@ export type AccountTables = {
     emailVerified: Generated<boolean>;
     role: Generated<Member['role']>;
     joinedAt: string;
+    termsVersion: string | null;
+    termsAcceptedAt: string | null;
   };
+  memberNames: { id: string; name: string };
   sessions: { tokenHash: string; memberId: string; createdAt: string };
+  passwords: { memberId: string; passwordHash: string };
+  emailCodes: {
+    memberId: string;
+    purpose: CodePurpose;
+    codeHash: string;
+    expiresAt: string;
+    attemptCount: number;
+  };
+  rateLimitEntries: {
+    id: Generated<number>;
+    emailHash: string;
+    kind: RateLimitKind;
+    createdAt: string;
+  };
+  applications: {
+    id: Generated<string>;
+    email: string;
+    name: string;
+    status: Generated<Application['status']>;
+    membershipNo: string | null;
+    isSuspended: Generated<boolean>;
+    createdAt: Generated<string>;
+    decidedBy: string | null;
+    decidedAt: string | null;
+  };
 };

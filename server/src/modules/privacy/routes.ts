@@ -1,3 +1,17 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 
-export const privacyRoutes: FastifyPluginAsyncZod = async () => {};
+import { renderPrivacyPage } from './privacyPage';
+
+export const privacyRoutes: FastifyPluginAsyncZod = async (server) => {
+  const privacyPage = renderPrivacyPage(server.society);
+
+  server.get(
+    '/privacy',
+    {
+      config: { access: 'public' },
+      schema: { produces: ['text/html'], response: { 200: z.string() } },
+    },
+    async (_request, reply) => reply.type('text/html; charset=utf-8').send(privacyPage),
+  );
+};
