@@ -1,0 +1,57 @@
+import type { EventType, SocietyEvent } from '@atiya/core/schemas/event';
+import type { Page } from '@atiya/core/schemas/page';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { QueryState } from '@/components/QueryContent';
+import { useApiQuery, usePagedApiQuery } from '@/hooks/useApiQuery';
+import { queryClient } from '@/services/queryClient';
+
+export const PUBLIC_EVENTS_KEY = ['public', 'events'] as const;
+export const CURRENT_EVENTS_KEY = [...PUBLIC_EVENTS_KEY, 'current'] as const;
+const PAST_EVENTS_KEY = [...PUBLIC_EVENTS_KEY, 'past'] as const;
+
+/** Every published event that was not past when it was fetched, by start time. */
+export function useCurrentEvents(isEnabled = true): UseQueryResult<SocietyEvent[]> {
+  return useApiQuery({
+    queryKey: CURRENT_EVENTS_KEY,
+    url: '/events',
+    isPersisted: true,
+    isEnabled,
+  });
+}
+
+export function usePastEvents(
+  type: EventType | undefined,
+  isEnabled: boolean,
+): UseInfiniteQueryResult<SocietyEvent[]> {
+  return usePagedApiQuery({
+    queryKey: [...PAST_EVENTS_KEY, { type }],
+    url: '/events/past',
+    params: { type },
+    isPersisted: true,
+    isEnabled,
+  });
+}
+
+function findCachedPastEvent(eventId: string): SocietyEvent | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<SocietyEvent>>>({ queryKey: PAST_EVENTS_KEY })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((event) => event.id === eventId);
+}
+
+/** Reads a listed event from its list, so that it opens offline and every screen agrees on it. */
+export function useEventById(eventId: string): QueryState<SocietyEvent> {
+  const listQuery = useCurrentEvents();
+  const listedEvent = listQuery.data?.find((event) => event.id === eventId);
+  const detailQuery = useApiQuery<SocietyEvent>({
+    queryKey: [...PUBLIC_EVENTS_KEY, 'detail', eventId],
+    url: `/events/${eventId}`,
+    isEnabled: listedEvent === undefined && !listQuery.isLoading,
+  });
+
+  const { error, fetchStatus, refetch } = listedEvent ? listQuery : detailQuery;
+  const data = listedEvent ?? detailQuery.data ?? findCachedPastEvent(eventId);
+  return { data, error, fetchStatus, refetch };
+}
