@@ -17,7 +17,6 @@ export const reportedPostSchema = reportTargetSchema.extend({
   authorName: z.string(),
   title: z.string().nullable(),
   body: z.string().nullable(),
-  thumbnailUrl: z.string().nullable(),
   hidden: z.boolean(),
   openReportCount: z.number(),
   reportedAt: z.string(),
