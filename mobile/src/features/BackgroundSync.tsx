@@ -1,4 +1,5 @@
 import { useMemberRefresh } from './account/useMemberRefresh';
+import { useConditionsEviction } from './conditions/useConditionsEviction';
 import { useEventReminders } from './events/useEventReminders';
 import { useDraftSync } from './journal/useDraftSync';
 import { useLocationRefresh } from './location/useLocationRefresh';
@@ -7,6 +8,7 @@ import { useLocationRefresh } from './location/useLocationRefresh';
 export function BackgroundSync(): null {
   useMemberRefresh();
   useLocationRefresh();
+  useConditionsEviction();
   useEventReminders();
   useDraftSync();
   return null;

@@ -12,7 +12,7 @@ type Props = {
   itemName: string;
   itemId: string;
   mutation: ApiMutation<string>;
-  form: { skipDiscardPrompt(): void };
+  form?: { skipDiscardPrompt(): void };
   message?: string;
 };
 
@@ -28,7 +28,7 @@ export function DeleteButton({
 
   function leaveEditor(): void {
     showToast(`The ${itemName} was deleted`);
-    form.skipDiscardPrompt();
+    form?.skipDiscardPrompt();
     if (navigation.isFocused()) navigation.goBack();
   }
 
