@@ -28,24 +28,27 @@ async function checkExport(platform: string, { bundle, assets }: PlatformFiles):
   for (const path of new Set([bundle, ...assets.map((asset) => asset.path)])) {
     byteCount += (await stat(new URL(path, OUTPUT_DIRECTORY))).size;
   }
-  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode and assets, nothing from dev/`);
+  console.log(
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode and assets, nothing from dev/`,
+  );
   if (byteCount > MAX_EXPORT_BYTES) {
-    throw new Error(`The ${platform} export has ${byteCount} bytes; the limit is ${MAX_EXPORT_BYTES}`);
+    throw new Error(
+      `The ${platform} export has ${byteCount} bytes; the limit is ${MAX_EXPORT_BYTES}`,
+    );
   }
 }
 
 async function checkNativeExports(): Promise<void> {
-    await runExpo({
-      directory: MOBILE_DIRECTORY,
-      args: ['export', '--source-maps'],
-      environment: { EXPO_PUBLIC_API_URL: 'https://api.example.org' },
-    });
-    const { fileMetadata } = await readJsonFile<{ fileMetadata: Record<'ios' | 'android', PlatformFiles> }>('metadata.json');
-    await checkExport('android', fileMetadata.android);
-    await checkExport('ios', fileMetadata.ios);
-  } finally {
-    await rm({ recursive: true });
-  }
+  await runExpo({
+    directory: MOBILE_DIRECTORY,
+    args: ['export', '--source-maps'],
+    environment: { EXPO_PUBLIC_API_URL: 'https://api.example.org' },
+  });
+  const { fileMetadata } = await readJsonFile<{
+    fileMetadata: Record<'ios' | 'android', PlatformFiles>;
+  }>('metadata.json');
+  await checkExport('android', fileMetadata.android);
+  await checkExport('ios', fileMetadata.ios);
 }
 
 await checkNativeExports().catch(exitWithError);

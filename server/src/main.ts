@@ -41,6 +41,8 @@ async function startServer(): Promise<void> {
 
   /** Lets requests and jobs in progress finish; the process then exits by itself. */
   async function stopServer(): Promise<void> {
+    // `close` ends idle connections only; a busy one would stay open for the keep-alive timeout.
+    server.server.keepAliveTimeout = 1;
     await Promise.all([server.close(), jobRunner.stop()]);
     await pool.end();
   }
