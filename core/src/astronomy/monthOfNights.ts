@@ -14,13 +14,20 @@ export type NightSummary = {
   moonlessHours: number;
 };
 
+/** `month` is `YYYY-MM`. */
+export function listMonthDates(month: string): CalendarDate[] {
+  return Array.from({ length: 31 }, (_, index) => addCalendarDays(`${month}-01`, index)).filter(
+    (date) => date.startsWith(month),
+  );
+}
+
 /** Summarises each night of `month` (`YYYY-MM`), yielding after each one. */
 export function* computeMonthOfNights(
   observer: Observer,
   month: string,
 ): Generator<void, NightSummary[]> {
   const summaries: NightSummary[] = [];
-  for (let date = `${month}-01`; date.startsWith(month); date = addCalendarDays(date, 1)) {
+  for (const date of listMonthDates(month)) {
     const { frame, darkness, moonlessSpans } = computeNight(observer, date);
     const moonlessMs = moonlessSpans.reduce((totalMs, span) => totalMs + getDurationMs(span), 0);
     summaries.push({

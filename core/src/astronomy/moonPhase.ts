@@ -43,3 +43,7 @@ export function computeMoonPhase(time: Date): MoonPhase {
     phaseName: getPhaseName(ageDays),
   };
 }
+
+export function isWaxing({ ageDays }: MoonPhase): boolean {
+  return ageDays < LUNATION_DAYS / 2;
+}

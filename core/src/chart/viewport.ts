@@ -2,7 +2,6 @@ import type { HorizontalPosition } from '../astronomy/positions';
 import { normalizeDegrees } from '../astronomy/angles';
 import { RADIANS_PER_DEGREE } from '../geography/coordinates';
 
-export const MAX_CHART_ZOOM = 8;
 const FINDER_ZOOM = 6;
 
 /** Space for the compass letters between the horizon and the edge of the view at zoom 1. */
@@ -23,9 +22,13 @@ export type ChartViewport = {
   facingAzimuthDegrees: number;
 };
 
-export function createAllSkyViewport(width: number, height: number): ChartViewport {
+export function createAllSkyViewport(
+  width: number,
+  height: number,
+  facingAzimuthDegrees = 180,
+): ChartViewport {
   const center = { altitudeDegrees: 90, azimuthDegrees: 0 };
-  return { width, height, zoom: 1, center, facingAzimuthDegrees: 180 };
+  return { width, height, zoom: 1, center, facingAzimuthDegrees };
 }
 
 /** A close view of `center`, upright for an observer who faces it. */
@@ -74,21 +77,4 @@ export function panViewport(viewport: ChartViewport, translation: ChartPoint): C
     ),
   };
   return { ...viewport, center };
-}
-
-/** Multiplies the zoom by `scale`, within [1, MAX_CHART_ZOOM], keeping `focalPoint` fixed. */
-export function zoomViewport(
-  viewport: ChartViewport,
-  scale: number,
-  focalPoint: ChartPoint,
-): ChartViewport {
-  const zoom = Math.min(Math.max(viewport.zoom * scale, 1), MAX_CHART_ZOOM);
-  const shiftFraction = 1 - zoom / viewport.zoom;
-  return panViewport(
-    { ...viewport, zoom },
-    {
-      x: (focalPoint.x - viewport.width / 2) * shiftFraction,
-      y: (focalPoint.y - viewport.height / 2) * shiftFraction,
-    },
-  );
 }

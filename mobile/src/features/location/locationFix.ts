@@ -2,6 +2,7 @@ import type { Coordinates } from '@atiya/core/geography/coordinates';
 import { shallow } from 'zustand/shallow';
 
 import type { LocationAdapter } from '@/device/DeviceAdapters';
+import { CONDITIONS_QUERY_KEY } from '@/features/conditions/useConditions';
 import { clearNightCache } from '@/features/sky/nightCache';
 import { queryClient } from '@/services/queryClient';
 import { useSettingsStore } from '@/state/settingsStore';
@@ -25,7 +26,7 @@ function requestCoordinates(location: LocationAdapter): Promise<Coordinates | nu
 export function disableLocation(): void {
   latestRequestId += 1;
   useSettingsStore.setState({ useLocation: false, lastCoordinates: null });
-  queryClient.removeQueries({ queryKey: ['public', 'conditions'] });
+  queryClient.removeQueries({ queryKey: CONDITIONS_QUERY_KEY });
   queryClient.removeQueries({ queryKey: ['computed'] });
   clearNightCache();
 }

@@ -1,14 +1,84 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { findTonightDate } from '@atiya/core/astronomy/darkness';
+import { findSkyObject } from '@atiya/core/catalog/catalog';
+import { formatCalendarDate } from '@atiya/core/time/formatting';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { subMinutes } from 'date-fns/subMinutes';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { Divider } from '@/components/Divider';
+import { RedModeButton } from '@/components/layout/RedModeButton';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { ChartSelectionRow } from '@/features/chart/ChartSelectionRow';
+import { InteractiveChart } from '@/features/chart/InteractiveChart';
+import { type Site, useSite } from '@/features/location/useSite';
+import { createSkyMoment } from '@/features/sky/skyMoment';
+import { TimeControl } from '@/features/sky/TimeControl';
+import { useNight } from '@/features/sky/useSelectedNight';
+import { type TimeSelection, useSkySelectionStore } from '@/state/skySelectionStore';
+import { spacing } from '@/theme/tokens';
+
+// A new element on each slider step would update the native header each time.
+const HEADER_ACTION = <RedModeButton />;
 
 type Props = StaticScreenProps<{ objectId?: string; time?: string } | undefined>;
 
-export function SkyChartScreen({ route }: Props): ReactElement {
+function getInitialTimeSelection(site: Site, time: string | undefined): TimeSelection {
+  if (time === undefined) return useSkySelectionStore.getState();
+  // A best time can be exactly sunrise, which belongs to the night that it ends.
+  const nightDate = findTonightDate(site.coordinates, subMinutes(time, 1));
+  return { nightDate, sliderTime: new Date(time) };
+}
+
+export function SkyChartScreen({ route: { params } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const site = useSite();
+  // Local state, so that a slider step here does not also render the Sky tab behind this screen.
+  const [selection, setSelection] = useState(() => getInitialTimeSelection(site, params?.time));
+  const [object, setObject] = useState(
+    params?.objectId ? findSkyObject(params.objectId) : undefined,
+  );
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const moment = createSkyMoment(useNight(site, selection.nightDate), selection.sliderTime);
+  const title = `${formatCalendarDate(moment.night.date, 'dayMonth')} · ${site.name}`;
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   return (
-    <ScreenLayout key={JSON.stringify(route.params)} eyebrow="Atiya" title="SkyChart">
-      {null}
-    </ScreenLayout>
+    <ScreenFrame
+      headerAction={HEADER_ACTION}
+      footer={
+        <View style={styles.footer}>
+          <ChartSelectionRow object={object} moment={moment} />
+          <Divider />
+          <TimeControl
+            moment={moment}
+            onChange={(changes) => setSelection({ ...selection, ...changes })}
+          />
+        </View>
+      }
+    >
+      <View
+        testID="chart-area"
+        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+        style={styles.chartArea}
+      >
+        {layout && (
+          <InteractiveChart
+            width={layout.width}
+            height={layout.height}
+            night={moment.night}
+            time={moment.time}
+            selectedObject={object}
+            onSelect={setObject}
+          />
+        )}
+      </View>
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  chartArea: { flex: 1 },
+  footer: { marginTop: -spacing.medium },
+});

@@ -1,0 +1,44 @@
+import { computeObjectState } from '@atiya/core/astronomy/visibility';
+import type { SkyObject } from '@atiya/core/catalog/skyObject';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { MoonImage } from '@/features/sky/MoonImage';
+import type { SkyMoment } from '@/features/sky/skyMoment';
+import { SkyObjectImage } from '@/features/sky/SkyObjectImage';
+import { describeVisibility } from '@/features/sky/skyText';
+
+const IMAGE_SIZE = 38;
+
+type Props = { object: SkyObject | undefined; moment: SkyMoment };
+
+export function ChartSelectionRow({ object, moment }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { night, time } = moment;
+
+  if (!object) {
+    return (
+      <ListRow
+        icon="search-outline"
+        title="Search the sky"
+        subtitle="Or tap a named object on the chart"
+        onPress={() => navigation.navigate('ObjectSearch')}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={
+        object.kind === 'moon' ? (
+          <MoonImage observer={night.frame.observer} time={time} size={IMAGE_SIZE} />
+        ) : (
+          <SkyObjectImage objectId={object.id} size={IMAGE_SIZE} />
+        )
+      }
+      title={object.name}
+      subtitle={describeVisibility(computeObjectState(night, object, time), moment)}
+      onPress={() => navigation.navigate('ObjectDetail', { objectId: object.id })}
+    />
+  );
+}
