@@ -3,6 +3,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { computeBodyPosition } from '../positions';
 import { createSpan, isWithinSpan, type TimeSpan } from '../timeSpan';
+import { computePenumbralMagnitude } from './eclipseGeometry';
+import { describeCoverage, describeEclipseSpan, ECLIPSE_KIND_NAMES } from './eclipseNotes';
 import {
   type CalendarContext,
   createEntryId,
@@ -10,41 +12,14 @@ import {
   type EntryVisibility,
   type SkyCalendarEntry,
 } from './entry';
-import {
-  computeAngularRadiusDegrees,
-  EARTH_RADIUS_KM,
-  type Ephemeris,
-  measureSeparationDegrees,
-  MOON_RADIUS_KM,
-  SUN_RADIUS_KM,
-} from './ephemeris';
+import type { Ephemeris } from './ephemeris';
 import { findClosestApproachesMs } from './eventSearch';
-import {
-  createTimeFormatter,
-  describeCoverage,
-  describeEclipseSpan,
-  describeSkyPosition,
-  ECLIPSE_KIND_NAMES,
-  joinSentences,
-} from './notes';
+import { createTimeFormatter, describeSkyPosition, joinSentences } from './notes';
 import { findAboveHorizonSpan } from './viewingWindow';
 
-// Danjon's allowance for the Earth's atmosphere.
-const SHADOW_ENLARGEMENT_FACTOR = 1.01;
 const MIN_PERCEPTIBLE_PENUMBRAL_MAGNITUDE = 0.7;
 // Below zero, so that astronomy-engine's shadow model decides the grazing cases.
 const MIN_CANDIDATE_PENUMBRAL_MAGNITUDE = -0.02;
-
-/** The fraction of the Moon's diameter that is inside the Earth's penumbra. */
-function computePenumbralMagnitude({ ephemerides }: CalendarContext, timeMs: number): number {
-  const { Moon: moon, Sun: sun } = ephemerides;
-  const moonRadiusDegrees = computeAngularRadiusDegrees(MOON_RADIUS_KM, moon(timeMs));
-  const penumbraRadiusDegrees =
-    SHADOW_ENLARGEMENT_FACTOR * computeAngularRadiusDegrees(EARTH_RADIUS_KM, moon(timeMs)) +
-    computeAngularRadiusDegrees(SUN_RADIUS_KM + EARTH_RADIUS_KM, sun(timeMs));
-  const offsetDegrees = 180 - measureSeparationDegrees(moon, sun, timeMs);
-  return (penumbraRadiusDegrees + moonRadiusDegrees - offsetDegrees) / (2 * moonRadiusDegrees);
-}
 
 function createPhaseSpan(eclipse: LunarEclipseInfo, semiDurationMinutes: number): TimeSpan {
   const peakMs = eclipse.peak.date.getTime();

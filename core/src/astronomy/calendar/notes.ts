@@ -1,20 +1,10 @@
-import type { EclipseKind } from 'astronomy-engine';
-
 import { PLANET_OBJECTS } from '../../catalog/solarSystem';
 import { formatTimeFrom } from '../../time/formatting';
 import type { DisplayZone } from '../../time/timeZone';
 import { getCompassDirection } from '../compass';
 import type { HorizontalPosition } from '../positions';
-import type { TimeSpan } from '../timeSpan';
 
 export type TimeFormatter = (time: Date | number) => string;
-
-export const ECLIPSE_KIND_NAMES: Record<EclipseKind, string> = {
-  penumbral: 'Penumbral',
-  partial: 'Partial',
-  annular: 'Annular',
-  total: 'Total',
-};
 
 const OVERHEAD_ALTITUDE_DEGREES = 80;
 
@@ -42,23 +32,4 @@ export function describeSkyPosition(position: HorizontalPosition): string {
   return position.altitudeDegrees < 1
     ? `on the horizon in the ${direction}`
     : `${Math.round(position.altitudeDegrees)}° up in the ${direction}`;
-}
-
-/** For a disc that is partly covered, so the result is never 0% or 100%. */
-export function describeCoverage(fraction: number): string {
-  const percent = Math.min(Math.max(fraction * 100, 0.1), 99.9);
-  return `${percent.toFixed(percent < 1 || percent > 99 ? 1 : 0)}%`;
-}
-
-/** Says how much of `eclipseSpan` happens with `body` above the horizon. */
-export function describeEclipseSpan(
-  body: 'Sun' | 'Moon',
-  eclipseSpan: TimeSpan,
-  visibleSpan: TimeSpan,
-  formatTime: TimeFormatter,
-): string {
-  const prefix = body.toLowerCase();
-  const startLabel = visibleSpan.startsAt > eclipseSpan.startsAt ? `${prefix}rise at ` : '';
-  const endLabel = visibleSpan.endsAt < eclipseSpan.endsAt ? `${prefix}set at ` : '';
-  return `Visible from ${startLabel}${formatTime(visibleSpan.startsAt)} until ${endLabel}${formatTime(visibleSpan.endsAt)}.`;
 }

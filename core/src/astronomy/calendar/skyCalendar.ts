@@ -1,4 +1,5 @@
-import { addCalendarDays, type DisplayZone, fromWallClock } from '../../time/timeZone';
+import { addCalendarMonths, type CalendarMonth } from '../../time/calendarMonth';
+import { type DisplayZone, fromWallClock } from '../../time/timeZone';
 import { assertValidObserver, type Observer } from '../observer';
 import type { TimeSpan } from '../timeSpan';
 import type { EntryTask, SkyCalendarEntry } from './entry';
@@ -21,20 +22,19 @@ const ENTRY_FINDERS = [
   findSolarEclipseEntries,
 ];
 
-function getMonthSpan(month: string, zone: DisplayZone): TimeSpan {
+function getMonthSpan(month: CalendarMonth, zone: DisplayZone): TimeSpan {
   if (!/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/.test(month)) {
     throw new RangeError(`month must be YYYY-MM from 1900-01 to 2199-12, received ${month}`);
   }
-  const nextMonth = addCalendarDays(`${month}-01`, 31).slice(0, 'YYYY-MM'.length);
   return {
     startsAt: fromWallClock(`${month}-01`, '00:00', zone),
-    endsAt: fromWallClock(`${nextMonth}-01`, '00:00', zone),
+    endsAt: fromWallClock(`${addCalendarMonths(month, 1)}-01`, '00:00', zone),
   };
 }
 
-/** Computes the entries whose `peakAt` is in `month` (`YYYY-MM`) in `zone`, in time order. */
+/** Computes the entries whose `peakAt` is in `month` in `zone`, in time order. */
 export function* computeSkyCalendar(
-  month: string,
+  month: CalendarMonth,
   observer: Observer,
   zone: DisplayZone,
 ): EntryTask {

@@ -6,64 +6,27 @@ import {
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { computeBodyPosition } from '../positions';
+import { computeObscurationFraction, getLocalKind, isMoonShadowOnEarth } from './eclipseGeometry';
+import { describeCoverage, describeEclipseSpan, ECLIPSE_KIND_NAMES } from './eclipseNotes';
 import {
   type CalendarContext,
   createEntryId,
   type EntryTask,
   type SkyCalendarEntry,
 } from './entry';
-import {
-  computeAngularRadiusDegrees,
-  EARTH_RADIUS_KM,
-  measureSeparationDegrees,
-  MOON_RADIUS_KM,
-  SUN_RADIUS_KM,
-} from './ephemeris';
-import { type DiscGeometry, findClosestApproachesMs, findLocalContacts } from './eventSearch';
-import {
-  createTimeFormatter,
-  describeCoverage,
-  describeEclipseSpan,
-  describeSkyPosition,
-  ECLIPSE_KIND_NAMES,
-  joinSentences,
-} from './notes';
+import { SUN_RADIUS_KM } from './ephemeris';
+import { findClosestApproachesMs, findLocalContacts } from './eventSearch';
+import { createTimeFormatter, describeSkyPosition, joinSentences } from './notes';
 import { clampToSpanMs, findAboveHorizonSpan } from './viewingWindow';
 
 type Circumstances = Omit<SkyCalendarEntry, 'id' | 'type' | 'needsEyeSafetyWarning'>;
 
-function getLocalKind(geometry: DiscGeometry): EclipseKind {
-  const radiusExcessDegrees = geometry.moonRadiusDegrees - geometry.targetRadiusDegrees;
-  if (geometry.separationDegrees > Math.abs(radiusExcessDegrees)) return EclipseKind.Partial;
-  return radiusExcessDegrees >= 0 ? EclipseKind.Total : EclipseKind.Annular;
-}
-
-/** Area of the part of a circle beyond its common chord with another, `distance` away. */
-function computeSegmentArea(radius: number, otherRadius: number, distance: number): number {
-  const cosine = (distance ** 2 + radius ** 2 - otherRadius ** 2) / (2 * distance * radius);
-  // Clamping covers circles that are disjoint or nested.
-  const angle = 2 * Math.acos(Math.min(Math.max(cosine, -1), 1));
-  return (radius ** 2 * (angle - Math.sin(angle))) / 2;
-}
-
-function computeObscurationFraction(geometry: DiscGeometry): number {
-  const { separationDegrees, moonRadiusDegrees, targetRadiusDegrees } = geometry;
-  const overlapArea =
-    computeSegmentArea(moonRadiusDegrees, targetRadiusDegrees, separationDegrees) +
-    computeSegmentArea(targetRadiusDegrees, moonRadiusDegrees, separationDegrees);
-  return overlapArea / (Math.PI * targetRadiusDegrees ** 2);
-}
-
 function findGlobalEclipse(
-  { ephemerides }: CalendarContext,
+  context: CalendarContext,
   approachMs: number,
 ): GlobalSolarEclipseInfo | null {
-  const { Moon: moon, Sun: sun } = ephemerides;
-  const limitDegrees =
-    computeAngularRadiusDegrees(EARTH_RADIUS_KM + MOON_RADIUS_KM, moon(approachMs)) +
-    computeAngularRadiusDegrees(SUN_RADIUS_KM, sun(approachMs));
   // SearchGlobalSolarEclipse takes no end date: without this test it would run on for months.
-  if (measureSeparationDegrees(moon, sun, approachMs) > limitDegrees) return null;
+  if (!isMoonShadowOnEarth(context, approachMs)) return null;
   const eclipse = SearchGlobalSolarEclipse(new Date(approachMs - millisecondsInDay));
   return eclipse.peak.date.getTime() < approachMs + millisecondsInDay ? eclipse : null;
 }
