@@ -23,6 +23,8 @@ export type SkyCalendarEntry = EntryVisibility & {
   endsAt?: Date;
   /** Set on every solar eclipse. */
   needsEyeSafetyWarning?: boolean;
+  /** Set on an admin's entry, whose visibility is not computed for the observer. */
+  isPublished?: boolean;
 };
 
 export type CalendarContext = {

@@ -1,0 +1,84 @@
+import { type Spot, spotInputSchema } from '@atiya/core/schemas/spot';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { FormScreenLayout } from '@/components/form/FormScreenLayout';
+import { TextField } from '@/components/form/TextField';
+import { useForm } from '@/components/form/useForm';
+import { BORTLE_VALUES } from '@/features/spots/bortleClasses';
+import { BortleScale } from '@/features/spots/BortleScale';
+import { useSpotMutations } from '@/features/spots/useSpots';
+import { showToast } from '@/state/toastStore';
+import { parseNumberInput } from '@/utils/parseNumberInput';
+
+const BORTLE_OPTIONS = BORTLE_VALUES.map((value) => ({ value, label: String(value) }));
+
+// The numeric keyboard on iOS has no minus sign.
+const COORDINATE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+type Props = StaticScreenProps<{ spot?: Spot }>;
+
+export function SpotEditorScreen({ route }: Props): ReactElement {
+  const { spot } = route.params;
+  const navigation = useNavigation();
+  const { saveMutation, deleteMutation } = useSpotMutations(spot?.id);
+  const form = useForm({
+    initialValues: {
+      name: spot?.name ?? '',
+      lat: String(spot?.lat ?? ''),
+      lng: String(spot?.lng ?? ''),
+      bortle: spot?.bortle ?? null,
+      notes: spot?.notes ?? '',
+    },
+    schema: spotInputSchema,
+    toInput: (values) => ({
+      ...values,
+      lat: parseNumberInput(values.lat),
+      lng: parseNumberInput(values.lng),
+    }),
+    onSubmit: saveMutation.submit,
+    onSuccess() {
+      showToast('Spot saved');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreenLayout
+      eyebrow="Admin"
+      title={spot ? 'Edit spot' : 'New spot'}
+      form={form}
+      submitLabel="Save spot"
+    >
+      <TextField name="name" label="Name" autoCapitalize="words" nextField="lat" />
+      <TextField
+        name="lat"
+        label="Latitude"
+        hint="Degrees north. Imphal is 24.817."
+        keyboardType={COORDINATE_KEYBOARD}
+        nextField="lng"
+      />
+      <TextField
+        name="lng"
+        label="Longitude"
+        hint="Degrees east. Imphal is 93.937."
+        keyboardType={COORDINATE_KEYBOARD}
+        nextField="notes"
+      />
+      <TextField
+        name="notes"
+        label="Access notes"
+        hint="The road, the walk, permissions and safety. Say so if the Bortle class is an estimate."
+        multiline
+      />
+      <ChoiceField name="bortle" label="Bortle class" options={BORTLE_OPTIONS} />
+      {form.values.bortle !== null && <BortleScale bortle={form.values.bortle} />}
+      {spot && (
+        <DeleteButton itemName="spot" itemId={spot.id} mutation={deleteMutation} form={form} />
+      )}
+    </FormScreenLayout>
+  );
+}
