@@ -26,11 +26,13 @@ function getSessionAccessState(session: Session | null): string {
 
 /** Saves each session change and clears the previous member's data. Returns a function that stops it. */
 export function watchSession({ secureStore, files }: DeviceAdapters): () => void {
-  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+  return useSessionStore.subscribe(({ session, isExpired }, { session: previousSession }) => {
     const storageWrite = session
       ? secureStore.setItem(SESSION_STORAGE_KEY, JSON.stringify(session))
-      : Promise.all([secureStore.removeItem(SESSION_STORAGE_KEY), files.deleteTemporaryFiles()]);
+      : secureStore.removeItem(SESSION_STORAGE_KEY);
     storageWrite.catch(showErrorToast);
+    // After a 401, an open form may still need the photo that the member picked.
+    if (session === null && !isExpired) files.deleteTemporaryFiles().catch(showErrorToast);
 
     if (session?.member.id !== previousSession?.member.id) {
       clearMemberQueries();

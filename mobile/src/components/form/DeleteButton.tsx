@@ -14,6 +14,8 @@ type Props = {
   mutation: ApiMutation<string>;
   form?: { skipDiscardPrompt(): void };
   message?: string;
+  /** Replaces going back one screen. */
+  onLeave?: () => void;
 };
 
 /** Asks, deletes the item that an editor shows, and leaves the editor. */
@@ -23,13 +25,14 @@ export function DeleteButton({
   mutation,
   form,
   message = 'This cannot be undone.',
+  onLeave,
 }: Props): ReactElement {
   const navigation = useNavigation();
 
   function leaveEditor(): void {
     showToast(`The ${itemName} was deleted`);
     form?.skipDiscardPrompt();
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) (onLeave ?? navigation.goBack)();
   }
 
   return (

@@ -86,7 +86,9 @@ export function ListScreenLayout<Item extends { id: string }>({
         onScroll={handleScroll}
         onEndReached={loadNextPage}
         ListHeaderComponent={
-          <View style={[styles.header, isGrouped && styles.groupedHeader]}>
+          <View
+            style={[styles.header, isGrid && styles.gridHeader, isGrouped && styles.groupedHeader]}
+          >
             <ScreenHeading {...headingProps} />
             {children}
           </View>
@@ -119,6 +121,7 @@ export function ListScreenLayout<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { gap: spacing.medium, padding: spacing.screen, paddingTop: spacing.small },
   grid: { gap: 6 },
+  gridHeader: { marginBottom: 6 },
   groupedContent: { gap: 0 },
   groupedHeader: { marginBottom: spacing.medium },
   header: { gap: spacing.medium },
