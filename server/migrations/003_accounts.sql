@@ -102,7 +102,8 @@ begin
   return null;
 end $$;
 
-create trigger members_require_remaining_admin
+-- Triggers fire in name order, and this one's lock must precede the event locks of the others.
+create trigger members_check_last_admin
   after update of role, status, email_verified or delete on members
   for each row when (old.role = 'admin' and old.status = 'approved' and old.email_verified)
   execute function require_remaining_admin();
