@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage, isRetryableError } from '@/services/ApiError';
+
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import type { Form } from './useForm';
+
+export type SubmitControlsProps<Values> = {
+  form: Form<Values>;
+  submitLabel: string;
+  isSubmitDisabled?: boolean;
+};
+
+/** The form's error, if it has one, and its submit button. */
+export function SubmitControls<Values>({
+  form,
+  submitLabel,
+  isSubmitDisabled,
+}: SubmitControlsProps<Values>): ReactElement {
+  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+  const retryAction = isRetryableError(form.status)
+    ? { label: 'Retry', onPress: form.submitForm }
+    : undefined;
+
+  return (
+    <>
+      {(hasFieldErrors || form.status !== undefined) && (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          message={hasFieldErrors ? 'Check the marked fields' : getErrorMessage(form.status)}
+          action={retryAction}
+        />
+      )}
+      <Button
+        label={submitLabel}
+        isLoading={form.isSubmitting}
+        isDisabled={isSubmitDisabled}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
