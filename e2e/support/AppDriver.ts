@@ -1,5 +1,13 @@
 import { expect } from '@playwright/test';
 
+/** Playwright's fake Date ignores `new.target`, which would turn a UTCDate into a local Date. */
+function restoreDateSubclassing() {
+  window.Date = new Proxy(Date, {
+    construct: (FakeDate, args, newTarget) =>
+      Object.setPrototypeOf(new FakeDate(...args), newTarget.prototype),
+  });
+}
+
 /** Drives the browser preview. Its locators skip the screens that are mounted but not shown. */
 export class AppDriver {
   constructor(page, backend, previewUrl) {
@@ -16,6 +24,7 @@ export class AppDriver {
     if (now) {
       this.backend.clock.setNow(now);
       await this.page.clock.install({ time: new Date(now) });
+      await this.page.addInitScript(restoreDateSubclassing);
     }
     if (member) {
       const { token, ...memberFields } = member;
