@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { VerifiedMemberGuard } from '@/features/account/VerifiedMemberGuard';
+import { ThreadList } from '@/features/discussions/ThreadList';
 
 export function DiscussionsScreen(): ReactElement {
   return (
-    <ScreenLayout eyebrow="Atiya" title="Discussions">
-      {null}
-    </ScreenLayout>
+    <VerifiedMemberGuard title="Discussions">
+      <ThreadList />
+    </VerifiedMemberGuard>
   );
 }

@@ -1,0 +1,26 @@
+import type { BlockedMember } from '@atiya/core/schemas/block';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedApiQuery } from '@/hooks/useApiQuery';
+import { memberClient } from '@/services/apiClients';
+
+import { DISCUSSIONS_KEY } from './threadQueries';
+
+export function useBlockedMembers(): UseInfiniteQueryResult<BlockedMember[]> {
+  return usePagedApiQuery({ queryKey: [...DISCUSSIONS_KEY, 'blocks'], url: '/blocks' });
+}
+
+export function useBlockMember(): ApiMutation<string> {
+  return useApiMutation(
+    (memberId) => memberClient.put(`/blocks/${memberId}`, {}),
+    [DISCUSSIONS_KEY],
+  );
+}
+
+export function useUnblockMember(): ApiMutation<string> {
+  return useApiMutation(
+    (memberId) => memberClient.delete(`/blocks/${memberId}`),
+    [DISCUSSIONS_KEY],
+  );
+}
