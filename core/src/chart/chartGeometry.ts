@@ -1,10 +1,10 @@
 import type { Night } from '../astronomy/night';
 import { type ChartLabel, layOutLabels } from './labels';
 import { buildConstellationPath, buildMilkyWayPaths, type MilkyWayPath } from './linePaths';
-import { type ChartMarker, listMarkers } from './markers';
+import { type ChartMarker, listMarkers, projectTrack } from './markers';
 import { createChartProjection } from './projection';
 import { buildStarPaths, type StarPath } from './starPaths';
-import type { ChartCircle, ChartViewport } from './viewport';
+import type { ChartCircle, ChartPoint, ChartViewport } from './viewport';
 
 export type ChartOptions = {
   /** This object is marked at any zoom, and its label is positioned first. */
@@ -17,6 +17,8 @@ export type ChartGeometry = {
   milkyWayPaths: MilkyWayPath[];
   constellationPath: string;
   starPaths: StarPath[];
+  /** Null while the Sun is below the horizon. */
+  sun: ChartPoint | null;
   markers: ChartMarker[];
   labels: ChartLabel[];
 };
@@ -35,6 +37,7 @@ export function computeChartGeometry(
     milkyWayPaths: buildMilkyWayPaths(projection),
     constellationPath: buildConstellationPath(projection),
     starPaths: buildStarPaths(projection),
+    sun: projectTrack(night.sunTrack, time, projection),
     markers,
     labels: layOutLabels(projection, markers, selectedObjectId),
   };

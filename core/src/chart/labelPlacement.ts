@@ -2,7 +2,7 @@ import type { ChartCircle, ChartPoint } from './viewport';
 
 // Text cannot be measured here, so widths are an upper estimate for a proportional typeface.
 const CHARACTER_WIDTH_EM = 0.58;
-const LINE_HEIGHT_EM = 1.2;
+const LINE_HEIGHT_EM = 1.1;
 const BASELINE_OFFSET_EM = 0.35;
 const MARKER_GAP = 3;
 

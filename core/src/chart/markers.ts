@@ -1,6 +1,6 @@
 import type { NightFrame } from '../astronomy/nightFrame';
 import { getObjectTrack } from '../astronomy/objectTrack';
-import { computeTrackPosition } from '../astronomy/track';
+import { computeTrackPosition, type Track } from '../astronomy/track';
 import { SKY_OBJECTS } from '../catalog/catalog';
 import { FIRST_MAGNITUDE_STARS } from '../catalog/namedStars';
 import { isSolarSystemObject, type SkyObject } from '../catalog/skyObject';
@@ -37,6 +37,17 @@ const MARKER_CANDIDATES = SKY_OBJECTS.map((object) => ({
     : createUnitVector(object.rightAscensionDegrees, object.declinationDegrees),
 }));
 
+/** Returns null while the object is below the horizon. */
+export function projectTrack(
+  track: Track,
+  time: Date,
+  { horizon, viewport }: ChartProjection,
+): ChartPoint | null {
+  const position = computeTrackPosition(track, time.getTime());
+  if (position.altitudeDegrees < 0) return null;
+  return projectPosition(position, horizon, viewport.facingAzimuthDegrees);
+}
+
 /** Markers in the view, in order of label priority. The selected object shows at any zoom. */
 export function listMarkers(
   frame: NightFrame,
@@ -44,18 +55,14 @@ export function listMarkers(
   projection: ChartProjection,
   selectedObjectId: string | undefined,
 ): ChartMarker[] {
-  const { viewport, horizon, detailLevel, symbolScale, projectVector } = projection;
-  const projectBody = (object: SkyObject): ChartPoint | null => {
-    const position = computeTrackPosition(getObjectTrack(frame, object), time.getTime());
-    if (position.altitudeDegrees < 0) return null;
-    return projectPosition(position, horizon, viewport.facingAzimuthDegrees);
-  };
-
+  const { viewport, detailLevel, symbolScale, projectVector } = projection;
   const markers: ChartMarker[] = [];
   for (const { object, minDetailLevel, radius, vector } of MARKER_CANDIDATES) {
     const isSelected = object.id === selectedObjectId;
     if (detailLevel < minDetailLevel && !isSelected) continue;
-    const point = vector ? projectVector(vector) : projectBody(object);
+    const point = vector
+      ? projectVector(vector)
+      : projectTrack(getObjectTrack(frame, object), time, projection);
     if (!point || !isInsideView(point, viewport)) continue;
     const marker = { object, x: point.x, y: point.y, radius: radius * symbolScale };
     if (isSelected) markers.unshift(marker);

@@ -9,7 +9,7 @@ import { milkyWayColor, skyGradients } from '@/theme/skyColors';
 import { colors } from '@/theme/tokens';
 
 const GRID_ALTITUDES_DEGREES = [30, 60];
-const MILKY_WAY_LAYER_OPACITY = 0.018;
+const MILKY_WAY_LAYER_OPACITY = 0.022;
 
 type Props = { geometry: ChartGeometry; lightLevel: LightLevel; facingAzimuthDegrees: number };
 

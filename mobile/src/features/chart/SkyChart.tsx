@@ -43,7 +43,7 @@ export const SkyChart = memo(function SkyChart({
         <Path
           d={geometry.constellationPath}
           stroke={colors.accent}
-          strokeOpacity={0.42}
+          strokeOpacity={0.36}
           strokeWidth={0.7}
         />
         {geometry.starPaths.map(({ id, path, color, opacity, strokeWidth }) => (

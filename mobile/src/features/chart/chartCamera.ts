@@ -7,7 +7,7 @@ import {
 } from '@atiya/core/chart/viewport';
 
 const MAX_CAMERA_ZOOM = 8;
-const FOCUS_ZOOM = 3;
+const FOCUS_ZOOM = 4;
 
 /** `x` and `y` are the zenith's offset from the centre of the view. */
 export type ChartCamera = ChartPoint & { zoom: number };

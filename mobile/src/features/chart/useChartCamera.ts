@@ -58,6 +58,7 @@ export function useChartCamera(
     .onEnd(requestDrawing);
 
   const pinch = Gesture.Pinch()
+    .withTestId('chart-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       const focalOffset = { x: focalX - allSkyHorizon.x, y: focalY - allSkyHorizon.y };
       moveCamera(zoomCamera(gestureCamera.get(), scaleChange, focalOffset));

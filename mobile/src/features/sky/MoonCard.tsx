@@ -40,7 +40,7 @@ export function MoonCard({ moment }: Props): ReactElement {
           <AppText variant="eyebrow">Moon</AppText>
           <AppText variant="sectionTitle">{phase.phaseName}</AppText>
           <AppText variant="secondary">
-            {describeIllumination(phase)} · {phase.ageDays.toFixed(1)} days old
+            {describeIllumination(phase)} · {phase.ageDays.toFixed(1)}&nbsp;days&nbsp;old
           </AppText>
         </View>
         <Icon name="chevron-forward" size={18} />

@@ -5,12 +5,12 @@ import {
 } from '@atiya/core/astronomy/monthOfNights';
 import type { Observer } from '@atiya/core/astronomy/observer';
 import { formatCalendarDate } from '@atiya/core/time/formatting';
-import { addCalendarDays, type CalendarDate } from '@atiya/core/time/timeZone';
+import type { CalendarDate } from '@atiya/core/time/timeZone';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { MonthSwitcher } from '@/components/MonthSwitcher';
 import { Notice } from '@/components/Notice';
 import { useSlicedComputation } from '@/hooks/useSlicedComputation';
 import { spacing } from '@/theme/tokens';
@@ -25,10 +25,6 @@ type Props = {
   tonightDate: CalendarDate;
   onSelect: (date: CalendarDate) => void;
 };
-
-function getMonthOf(date: CalendarDate): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
 
 /** In the current month, only the nights from tonight onwards are candidates. */
 function describeDarkestNight(summaries: NightSummary[], tonightDate: CalendarDate): string {
@@ -48,7 +44,7 @@ export function NightCalendar({
   tonightDate,
   onSelect,
 }: Props): ReactElement {
-  const [month, setMonth] = useState(getMonthOf(selectedDate));
+  const [month, setMonth] = useState(selectedDate.slice(0, 'YYYY-MM'.length));
   const { data: summaries } = useSlicedComputation(['monthOfNights', observer, month], () =>
     computeMonthOfNights(observer, month),
   );
@@ -56,23 +52,9 @@ export function NightCalendar({
   const dates = listMonthDates(month);
   const leadingColumnCount = WEEKDAY_NAMES.indexOf(formatCalendarDate(firstDate, 'weekday'));
 
-  function moveMonth(dayCount: number): void {
-    setMonth(getMonthOf(addCalendarDays(firstDate, dayCount)));
-  }
-
   return (
     <>
-      <View style={styles.header}>
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => moveMonth(-1)} />
-        <AppText variant="sectionTitle" role="heading" aria-live="polite" style={styles.month}>
-          {formatCalendarDate(firstDate, 'monthYear')}
-        </AppText>
-        <IconButton
-          icon="chevron-forward"
-          label="Next month"
-          onPress={() => moveMonth(dates.length)}
-        />
-      </View>
+      <MonthSwitcher month={month} onChange={setMonth} />
       <View role="radiogroup" style={styles.grid}>
         {WEEKDAY_NAMES.map((name) => (
           <AppText
@@ -112,8 +94,6 @@ export function NightCalendar({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1, textAlign: 'center' },
   // Seven 44 pt cells need part of the margins of a 320 pt screen.
   grid: {
     flexDirection: 'row',

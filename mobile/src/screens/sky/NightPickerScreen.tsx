@@ -26,7 +26,7 @@ export function NightPickerScreen(): ReactElement {
     <ScreenLayout
       eyebrow={site.name}
       title="Choose a night"
-      subtitle="Each night’s Moon and moonless dark hours."
+      subtitle="The Moon, and moonless dark hours."
       footer={
         !isTonight && <Button label="Back to tonight" onPress={() => selectNight(tonightDate)} />
       }
