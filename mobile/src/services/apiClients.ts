@@ -39,7 +39,7 @@ export const publicClient = createApiClient();
 
 export const memberClient = createApiClient();
 memberClient.interceptors.request.use((config) => {
-  config.headers.Authorization = getAuthorizationHeader();
+  config.headers.Authorization ??= getAuthorizationHeader();
   return config;
 });
 

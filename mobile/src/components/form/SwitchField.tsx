@@ -1,6 +1,10 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from '../AppText';
 import { SwitchRow } from '../SwitchRow';
 import { type FieldProps, useFieldError } from './FieldFrame';
 
@@ -10,11 +14,22 @@ export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
   const error = useFieldError(name);
 
   return (
-    <SwitchRow
-      title={label}
-      subtitle={error ?? hint}
-      value={value}
-      onChange={(isChecked) => void setValue(isChecked)}
-    />
+    <>
+      <SwitchRow
+        title={label}
+        subtitle={hint}
+        value={value}
+        onChange={(isChecked) => void setValue(isChecked)}
+      />
+      {error !== undefined && (
+        <AppText variant="secondary" color="error" role="alert" style={styles.error}>
+          {error}
+        </AppText>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginBottom: spacing.medium },
+});

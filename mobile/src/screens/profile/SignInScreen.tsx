@@ -1,31 +1,17 @@
-import { emailSchema } from '@atiya/core/schemas/fields';
-import type { Session } from '@atiya/core/schemas/member';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import * as z from 'zod';
 
-import { FormScreenLayout } from '@/components/form/FormScreenLayout';
-import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/components/form/useForm';
-import { publicClient } from '@/services/apiClients';
-import { setSession } from '@/state/sessionStore';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { JoinSection } from '@/features/account/JoinSection';
+import { SignInCard } from '@/features/account/SignInCard';
+import { useCloseAuthScreens } from '@/features/account/useCloseAuthScreens';
 
 export function SignInScreen(): ReactElement {
-  const navigation = useNavigation();
-  const form = useForm({
-    initialValues: { email: '', password: '' },
-    schema: z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password') }),
-    onSubmit: (credentials) => publicClient.post<Session>('/auth/login', credentials),
-    onSuccess({ data }) {
-      setSession(data);
-      navigation.goBack();
-    },
-  });
+  const closeAuthScreens = useCloseAuthScreens();
 
   return (
-    <FormScreenLayout form={form} eyebrow="Members" title="Sign in" submitLabel="Sign in">
-      <TextField name="email" label="Email" inputMode="email" nextField="password" />
-      <TextField name="password" label="Password" secureTextEntry submitsForm />
-    </FormScreenLayout>
+    <ScreenLayout eyebrow="For members" title="Sign in" subtitle="Then carry on where you were.">
+      <SignInCard onSignedIn={closeAuthScreens} />
+      <JoinSection />
+    </ScreenLayout>
   );
 }

@@ -1,11 +1,42 @@
-import type { ReactElement } from 'react';
+import { verificationSchema } from '@atiya/core/schemas/auth';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { FormScreenLayout } from '@/components/form/FormScreenLayout';
+import { useForm } from '@/components/form/useForm';
+import { requestVerificationCode, verifyEmail } from '@/features/account/accountRequests';
+import { CodeField } from '@/features/account/CodeField';
+import { ResendCodeButton } from '@/features/account/ResendCodeButton';
+import { useCloseAuthScreens } from '@/features/account/useCloseAuthScreens';
+import { useMember } from '@/state/sessionStore';
+import { showToast } from '@/state/toastStore';
 
 export function VerifyEmailScreen(): ReactElement {
+  const member = useMember();
+  const closeAuthScreens = useCloseAuthScreens();
+  const form = useForm({
+    initialValues: { code: '' },
+    schema: verificationSchema,
+    onSubmit: ({ code }) => verifyEmail(code),
+    onSuccess: () => showToast('Your email is verified. Welcome!'),
+    confirmsDiscard: false,
+  });
+
+  // Follows the session, since a refresh can also bring the news after a lost response.
+  const handleVerified = useEffectEvent(() => closeAuthScreens());
+  useEffect(() => {
+    if (member?.emailVerified) handleVerified();
+  }, [member?.emailVerified]);
+
   return (
-    <ScreenLayout eyebrow="Atiya" title="VerifyEmail">
-      {null}
-    </ScreenLayout>
+    <FormScreenLayout
+      form={form}
+      eyebrow="One last step"
+      title="Verify Email"
+      subtitle={`Enter the code sent to ${member?.email ?? 'your email address'}.`}
+      submitLabel="Verify"
+    >
+      <CodeField onComplete={form.submitForm} />
+      <ResendCodeButton purpose="verification" requestCode={requestVerificationCode} />
+    </FormScreenLayout>
   );
 }

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useMember } from '@/state/sessionStore';
+
+import { EventReminderSwitchRow } from '../events/EventReminderSwitchRow';
+import { LocationSwitchRow } from '../location/LocationSwitchRow';
+import { ExportDataRow } from '../privacy/ExportDataRow';
+import { SignOutRow } from './SignOutRow';
+
+export function ProfileSettings(): ReactElement {
+  const navigation = useNavigation();
+  const member = useMember();
+
+  return (
+    <>
+      <SectionHeader title="Settings" />
+      <RowGroup>
+        <LocationSwitchRow />
+        {member && <EventReminderSwitchRow />}
+        {member && (
+          <ListRow
+            icon="person-outline"
+            title="Change name"
+            onPress={() => navigation.navigate('ChangeName')}
+          />
+        )}
+        {member && (
+          <ListRow
+            icon="key-outline"
+            title="Change password"
+            subtitle={member.email}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Privacy and your data"
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+        {member && <ExportDataRow />}
+        <ListRow
+          icon="information-circle-outline"
+          title="About and credits"
+          onPress={() => navigation.navigate('Credits')}
+        />
+        {member && <SignOutRow memberId={member.id} />}
+      </RowGroup>
+    </>
+  );
+}

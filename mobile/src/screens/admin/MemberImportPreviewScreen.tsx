@@ -1,0 +1,88 @@
+import type { MemberImport, MemberImportRow } from '@atiya/core/schemas/memberImport';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
+import { ListRow } from '@/components/ListRow';
+import { StatRow } from '@/components/StatRow';
+import { useImportMembers } from '@/features/applications/applicationQueries';
+import { formatContactLine } from '@/features/members/formatContactLine';
+import { showToast } from '@/state/toastStore';
+import { formatCount } from '@/utils/formatCount';
+
+type Outcome = MemberImportRow['outcome'];
+
+type Props = StaticScreenProps<MemberImport & { text: string }>;
+
+/** In display order: the rows that need attention come first. */
+const OUTCOME_BADGES = [
+  { outcome: 'invalid', label: 'Problem', tone: 'error' },
+  { outcome: 'duplicate', label: 'Repeat', tone: 'accent' },
+  { outcome: 'new', label: 'New', tone: 'success' },
+  { outcome: 'existing', label: 'Known', tone: 'neutral' },
+] as const;
+
+function filterRows(rows: MemberImportRow[], outcome: Outcome): MemberImportRow[] {
+  return rows.filter((row) => row.outcome === outcome);
+}
+
+export function MemberImportPreviewScreen({ route }: Props): ReactElement {
+  const { rows, text } = route.params;
+  const navigation = useNavigation();
+  const mutation = useImportMembers();
+  const newRowCount = filterRows(rows, 'new').length;
+  const items = OUTCOME_BADGES.flatMap(({ outcome, ...badge }) =>
+    filterRows(rows, outcome).map((row) => ({ ...row, badge, id: String(row.rowNumber) })),
+  );
+
+  function handleImported(result: MemberImport): void {
+    showToast(`Imported ${formatCount(filterRows(result.rows, 'new').length, 'new member')}`);
+    if (navigation.isFocused()) navigation.dispatch(StackActions.pop(2));
+  }
+
+  return (
+    <ListScreenLayout
+      eyebrow="Import a member list"
+      title="Preview"
+      isGrouped
+      items={items}
+      renderItem={(item) => (
+        <ListRow
+          title={`Row ${item.rowNumber}: ${item.name || 'no name'}`}
+          subtitle={[formatContactLine(item), item.reason].filter(Boolean).join('\n')}
+          trailing={<Badge {...item.badge} />}
+        />
+      )}
+      emptyState={<EmptyState icon="document-outline" title="This list has no rows" />}
+      footer={
+        <Button
+          label={`Import ${formatCount(newRowCount, 'member')}`}
+          isDisabled={newRowCount === 0}
+          isLoading={mutation.isPending}
+          onPress={() => mutation.run(text, handleImported)}
+        />
+      }
+    >
+      <Card isEmphasized>
+        <AppText variant="cardTitle">
+          {`${newRowCount} of ${formatCount(rows.length, 'row')} can be imported`}
+        </AppText>
+        <StatRow
+          stats={OUTCOME_BADGES.map(({ outcome, label }) => ({
+            label,
+            value: String(filterRows(rows, outcome).length),
+          }))}
+        />
+        <AppText variant="secondary">
+          Nothing has changed yet. Only new rows are imported, and one without a membership number
+          gets the next.
+        </AppText>
+      </Card>
+    </ListScreenLayout>
+  );
+}
