@@ -6,13 +6,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { formatCount } from '@/utils/formatCount';
 
-export type EventStatusProps = { event: SocietyEvent; registration?: OwnRegistration; now: Date };
+type Props = { event: SocietyEvent; registration?: OwnRegistration; now: Date };
 
-export function EventStatusBadge({
-  event,
-  registration,
-  now,
-}: EventStatusProps): ReactElement | null {
+export function EventStatusBadge({ event, registration, now }: Props): ReactElement | null {
   const seatCount = getRemainingSeatCount(event);
   const position = registration?.waitingPosition;
 

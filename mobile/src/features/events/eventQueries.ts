@@ -4,6 +4,7 @@ import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tans
 
 import type { QueryState } from '@/components/QueryContent';
 import { useApiQuery, usePagedApiQuery } from '@/hooks/useApiQuery';
+import { ApiError } from '@/services/ApiError';
 import { queryClient } from '@/services/queryClient';
 
 export const PUBLIC_EVENTS_KEY = ['public', 'events'] as const;
@@ -53,5 +54,6 @@ export function useEventById(eventId: string): QueryState<SocietyEvent> {
 
   const { error, fetchStatus, refetch } = listedEvent ? listQuery : detailQuery;
   const data = listedEvent ?? detailQuery.data ?? findCachedPastEvent(eventId);
-  return { data, error, fetchStatus, refetch };
+  const isRemoved = error instanceof ApiError && error.statusCode === 404;
+  return { data: isRemoved ? undefined : data, error, fetchStatus, refetch };
 }

@@ -11,7 +11,7 @@ import { memberClient } from '@/services/apiClients';
 import { ApiError } from '@/services/ApiError';
 import { queryClient } from '@/services/queryClient';
 
-import { CURRENT_EVENTS_KEY } from './eventQueries';
+import { CURRENT_EVENTS_KEY, PUBLIC_EVENTS_KEY } from './eventQueries';
 
 export const OWN_REGISTRATIONS_KEY = ['member', 'registrations'] as const;
 
@@ -24,6 +24,14 @@ export function useOwnRegistrations(isEnabled = true): UseQueryResult<OwnRegistr
     isPersisted: true,
     isEnabled,
   });
+}
+
+/** Refetches the events together with the member's own status in them. */
+export async function refreshEvents(): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: PUBLIC_EVENTS_KEY }),
+    queryClient.invalidateQueries({ queryKey: OWN_REGISTRATIONS_KEY }),
+  ]);
 }
 
 export function findRegistration(

@@ -1,4 +1,4 @@
-import { getEventGroup } from '@atiya/core/rules/eventGroup';
+import { isEventActive } from '@atiya/core/rules/eventGroup';
 import type { SocietyEvent } from '@atiya/core/schemas/event';
 
 import { useNow } from '@/hooks/useNow';
@@ -8,7 +8,5 @@ import { useCurrentEvents } from './eventQueries';
 /** Returns the earliest event that is neither past nor cancelled, once the events have loaded. */
 export function useNextEvent(): SocietyEvent | undefined {
   const now = useNow();
-  return useCurrentEvents().data?.find(
-    (event) => event.cancellationReason === null && getEventGroup(event, now) !== 'past',
-  );
+  return useCurrentEvents().data?.find((event) => isEventActive(event, now));
 }

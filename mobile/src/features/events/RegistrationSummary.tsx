@@ -1,0 +1,42 @@
+import type { RegistrationState } from '@atiya/core/rules/registration';
+import type { SocietyEvent } from '@atiya/core/schemas/event';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+
+import { formatRemainingSeats, SeatMeter } from './SeatMeter';
+
+type Props = { event: SocietyEvent; state: RegistrationState; waitingPosition?: number | null };
+
+export function RegistrationSummary({ event, state, waitingPosition }: Props): ReactElement {
+  switch (state) {
+    case 'cancelled':
+      return <AppText variant="label">Not going ahead</AppText>;
+    case 'ended':
+      return <AppText variant="label">This event has ended</AppText>;
+    case 'registered':
+      return (
+        <>
+          <AppText variant="value" color="success">
+            Registered
+          </AppText>
+          <AppText variant="secondary">{formatRemainingSeats(event)}</AppText>
+        </>
+      );
+    case 'waiting':
+      return (
+        <>
+          <AppText variant="value" color="accentText">
+            {waitingPosition ? `No. ${waitingPosition} in line` : 'In line'}
+          </AppText>
+          <AppText variant="secondary">
+            {event.registrationOpen
+              ? 'Full. We email you if you get a seat.'
+              : 'Paused while registration is closed'}
+          </AppText>
+        </>
+      );
+    default:
+      return <SeatMeter event={event} />;
+  }
+}

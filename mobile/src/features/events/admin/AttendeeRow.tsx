@@ -1,0 +1,47 @@
+import type { Attendee } from '@atiya/core/schemas/registration';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Touchable } from '@/components/Touchable';
+import { colors } from '@/theme/tokens';
+
+import { useCheckIn } from './attendeeQueries';
+
+type Props = { attendee: Attendee };
+
+export function AttendeeRow({ attendee }: Props): ReactElement {
+  const { name, email, membershipNo, waitingPosition } = attendee;
+  const checkIn = useCheckIn(attendee.id);
+  const isCheckedIn = attendee.checkedInAt !== null;
+  const subtitle = membershipNo === null ? email : `${membershipNo} · ${email}`;
+
+  if (attendee.status === 'waiting') {
+    const badge = <Badge label={`Waiting · ${waitingPosition}`} tone="accent" />;
+    return <ListRow title={name} subtitle={subtitle} trailing={badge} />;
+  }
+
+  const checkMark = isCheckedIn ? (
+    <Icon name="checkmark-circle" size={28} color="success" />
+  ) : (
+    <Icon name="ellipse-outline" size={28} />
+  );
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`${name}, ${subtitle}`}
+      aria-checked={isCheckedIn}
+      disabled={checkIn.isPending}
+      onPress={() => checkIn.run(!isCheckedIn)}
+    >
+      <ListRow
+        title={name}
+        subtitle={subtitle}
+        trailing={checkIn.isPending ? <ActivityIndicator color={colors.accent} /> : checkMark}
+      />
+    </Touchable>
+  );
+}

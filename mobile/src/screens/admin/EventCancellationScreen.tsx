@@ -1,0 +1,52 @@
+import { eventCancellationSchema } from '@atiya/core/schemas/event';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { FormScreenLayout } from '@/components/form/FormScreenLayout';
+import { TextField } from '@/components/form/TextField';
+import { useForm } from '@/components/form/useForm';
+import { Notice } from '@/components/Notice';
+import { useAdminEvent, useCancelEvent } from '@/features/events/admin/adminEventQueries';
+import { showToast } from '@/state/toastStore';
+import { formatCount } from '@/utils/formatCount';
+
+type Props = StaticScreenProps<{ eventId: string }>;
+
+export function EventCancellationScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const event = useAdminEvent(route.params.eventId).data;
+  const cancelEvent = useCancelEvent(route.params.eventId);
+  const form = useForm({
+    initialValues: { reason: '' },
+    schema: eventCancellationSchema,
+    onSubmit: cancelEvent.submit,
+    onSuccess() {
+      showToast('The event is cancelled');
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const recipients = event && formatCount(event.registeredCount + event.waitingCount, 'member');
+
+  return (
+    <FormScreenLayout
+      form={form}
+      eyebrow="Manage event"
+      title="Cancel this event?"
+      subtitle={event?.title}
+      submitLabel="Cancel the event"
+    >
+      <TextField
+        name="reason"
+        label="Reason"
+        placeholder="Heavy cloud is forecast all night."
+        hint={recipients && `Shown in the app, and emailed to ${recipients} registered or waiting`}
+        multiline
+      />
+      <Notice
+        tone="accent"
+        icon="alert-circle-outline"
+        message="This cannot be undone. To hold it on another day, move it instead, and everyone keeps their place."
+      />
+    </FormScreenLayout>
+  );
+}
