@@ -21,7 +21,7 @@ create index photos_member_index on photos (member_id, created_at, id);
 alter table photos enable row level security;
 grant select, delete,
   insert (id, member_id, title, target, equipment, captured_at, storage_path),
-  update (title, target, equipment, captured_at, status, hidden)
+  update (title, target, equipment, captured_at, status)
   on photos to atiya_app;
 
 create policy photos_public on photos for select using (status = 'approved' and not hidden);
@@ -36,11 +36,10 @@ create function check_photo_update() returns trigger language plpgsql as $$
 declare
   is_edited boolean := (new.title, new.target, new.equipment, new.captured_at)
     is distinct from (old.title, old.target, old.equipment, old.captured_at);
-  is_moderated boolean := (new.status, new.hidden) <> (old.status, old.hidden);
 begin
   if row_security_active('photos') then
-    if is_moderated and not is_admin() then
-      raise insufficient_privilege using message = 'Only an admin can change status or hidden';
+    if new.status <> old.status and not is_admin() then
+      raise insufficient_privilege using message = 'Only an admin can change the status of a photo';
     end if;
     if is_edited and old.member_id <> get_current_member_id() then
       raise insufficient_privilege using message = 'Only its owner can edit a photo';

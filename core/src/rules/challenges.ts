@@ -1,26 +1,16 @@
-import { UTCDate } from '@date-fns/utc';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isBefore } from 'date-fns/isBefore';
-import { lightFormat } from 'date-fns/lightFormat';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { fromWallClock, type Instant, toWallClock } from '../time/timeZone';
+import { addCalendarMonths, type CalendarMonth, getCalendarMonth } from '../time/calendarMonth';
+import { fromWallClock, toWallClock } from '../time/timeZone';
 
-/** `month` is `YYYY-MM` in the society's zone. */
-type ChallengePeriod = { month: string; deadline: string };
-
-export function getSocietyMonth(time: Instant): string {
-  return lightFormat(toWallClock(time, 'society'), 'yyyy-MM');
-}
-
-export function shiftMonth(month: string, monthCount: number): string {
-  return lightFormat(addMonths(new UTCDate(`${month}-01`), monthCount), 'yyyy-MM');
-}
+/** `month` is in the society's zone. */
+type ChallengePeriod = { month: CalendarMonth; deadline: string };
 
 /** Returns 23:59 on the last day of `month`, in the society's zone. */
-export function getDefaultDeadline(month: string): string {
-  const nextMonthStart = fromWallClock(`${shiftMonth(month, 1)}-01`, '00:00', 'society');
+export function getDefaultDeadline(month: CalendarMonth): string {
+  const nextMonthStart = fromWallClock(`${addCalendarMonths(month, 1)}-01`, '00:00', 'society');
   return subMinutes(nextMonthStart, 1).toISOString();
 }
 
@@ -39,7 +29,7 @@ export function findCurrentChallenge<Challenge extends ChallengePeriod>(
   challenges: Challenge[],
   now: Date,
 ): Challenge | undefined {
-  const currentMonth = getSocietyMonth(now);
+  const currentMonth = getCalendarMonth(now, 'society');
   return (
     challenges.find(({ month }) => month === currentMonth) ??
     challenges.find(

@@ -5,6 +5,7 @@ import { fromWallClock } from '../time/timeZone';
 import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema } from './fields';
 import { journalEntrySchema } from './journalEntry';
 import { photoSchema } from './photo';
+import { imageCreditSchema, imageIdSchema } from './publishedImage';
 
 export const challengeInputSchema = z
   .object({
@@ -12,7 +13,8 @@ export const challengeInputSchema = z
     goal: createRequiredTextSchema(120, 'Enter a goal'),
     description: createTextSchema(2000).default(''),
     deadline: instantSchema,
-    imageId: idSchema.nullable().default(null),
+    imageId: imageIdSchema.nullable().default(null),
+    imageCredit: imageCreditSchema.default(''),
   })
   .refine(
     ({ month, deadline }) => isAfter(deadline, fromWallClock(`${month}-01`, '00:00', 'society')),
@@ -28,6 +30,7 @@ export const challengeSchema = z.object({
   description: z.string(),
   deadline: z.string(),
   imageId: z.string().nullable(),
+  imageCredit: z.string(),
   participantCount: z.number(),
   entryCount: z.number(),
 });

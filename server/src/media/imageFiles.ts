@@ -19,8 +19,11 @@ function getFileName(storagePath: string, variant: ImageVariant): string {
 }
 
 /** Writes both variants and returns their storage path. */
-export async function storeImage(mediaStorage: MediaStorage, image: EncodedImage): Promise<string> {
-  const storagePath = randomUUID();
+export async function storeImage(
+  mediaStorage: MediaStorage,
+  image: EncodedImage,
+  storagePath: string = randomUUID(),
+): Promise<string> {
   for (const variant of IMAGE_VARIANTS) {
     await mediaStorage.writeFile(getFileName(storagePath, variant), image[variant]);
   }

@@ -28,9 +28,12 @@ export async function readImageUpload(
   if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) throw createTooLargeError();
 
   // A temporary file keeps parallel uploads out of memory; the plugin deletes it after the reply.
-  const { files } = await request.saveRequestFiles().catch((error: unknown) => {
+  const { files } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
     const { RequestFileTooLargeError } = request.server.multipartErrors;
-    throw error instanceof RequestFileTooLargeError ? createTooLargeError() : error;
+    if (error instanceof RequestFileTooLargeError) throw createTooLargeError();
+    // A failed system call, such as a write to a full disk, is not the request's fault.
+    if (error.syscall !== undefined) throw error;
+    throw new HttpError(400, 'INVALID_UPLOAD', `The upload could not be read: ${error.message}`);
   });
   const [file] = files;
   if (file === undefined) throw createFieldError('image', 'Choose an image');
