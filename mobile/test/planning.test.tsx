@@ -61,7 +61,7 @@ describe('Dark-Sky Map', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderApp('DarkSkyMap');
 
-    await pressButton(/^Ukhrul.*55 km from Imphal/);
+    await pressButton(/55 km from Imphal/);
     await pressButton('Directions');
 
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/=25\.1167%2C94\.3667$/));

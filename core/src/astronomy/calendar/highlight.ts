@@ -16,9 +16,9 @@ export function hasEntryEnded({ peakAt, endsAt }: SkyCalendarEntry, now: Date): 
   return now.getTime() > (endsAt?.getTime() ?? peakAt.getTime() + millisecondsInDay);
 }
 
-/** Returns the first visible entry of the most interesting type that has one. */
+/** Returns the first entry of the most interesting type among those computed to be visible. */
 export function findHighlight(entries: SkyCalendarEntry[]): SkyCalendarEntry | undefined {
   return TYPES_BY_INTEREST.flatMap((type) =>
-    entries.filter((entry) => entry.isVisible && entry.type === type),
+    entries.filter((entry) => entry.isVisible && !entry.isPublished && entry.type === type),
   )[0];
 }

@@ -32,10 +32,11 @@ describe('mergePublishedEntries', () => {
   });
 });
 
-it('highlights the most interesting type among the visible entries', () => {
+it('highlights the most interesting type among the entries computed to be visible', () => {
   const entries = [
     { type: 'conjunction', isVisible: true },
     { type: 'eclipse', isVisible: false },
+    { type: 'occultation', isVisible: true, isPublished: true },
     { type: 'meteor_shower', isVisible: true },
   ];
 

@@ -9,6 +9,7 @@ import {
 import { type Coordinates, IMPHAL } from '@atiya/core/geography/coordinates';
 
 import type { MapMarker } from '@/device/DeviceAdapters';
+import { spacing } from '@/theme/tokens';
 
 import { type MapProjection, projectCoordinates } from './mapProjection';
 
@@ -61,5 +62,6 @@ export function layOutMapLabels(
     }
   }
   const symbols = requests.map(({ subject }) => subject).filter(({ radius }) => radius > 0);
-  return positionLabels(requests, symbols, projection, MAP_FONT_SIZE);
+  const labelArea = { width: projection.width - spacing.small, height: projection.height };
+  return positionLabels(requests, symbols, labelArea, MAP_FONT_SIZE);
 }

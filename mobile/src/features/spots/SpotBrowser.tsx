@@ -44,7 +44,7 @@ export function SpotBrowser({ spots }: Props): ReactElement {
   return (
     <>
       <AppText>
-        {`Your nearest Bortle ${bestSpot.bortle} sky is ${bestSpot.name}, ${describeSpotDistance(bestSpot, site)}. Tap a pin to plan the trip.`}
+        {`The nearest of the darkest spots is ${bestSpot.name}, ${describeSpotDistance(bestSpot, site)}.`}
       </AppText>
       <SpotMap spots={spots} selectedSpotId={(selectedSpot ?? bestSpot).id} onSelect={openSpot} />
       <SectionHeader title="Darkest first" />

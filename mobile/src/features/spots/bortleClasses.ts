@@ -8,7 +8,7 @@ const BORTLE_CLASSES: [name: string, description: string][] = [
     'The Milky Way is finely detailed, and clouds show only as gaps in the stars.',
   ],
   ['Rural sky', 'The Milky Way is rich in detail, with only a little glow on the horizon.'],
-  ['Edge-of-town sky', 'The Milky Way is clear overhead, but towns light parts of the horizon.'],
+  ['Semi-rural sky', 'The Milky Way is clear overhead, but towns light parts of the horizon.'],
   ['Suburban sky', 'The Milky Way is pale overhead and lost near the horizon.'],
   ['Bright suburban sky', 'Only a trace of the Milky Way shows, straight overhead.'],
   ['Edge-of-city sky', 'The whole sky is greyish, and the Milky Way is all but gone.'],
