@@ -1,14 +1,30 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { ContentKind } from '@atiya/core/schemas/content';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ArticleCard } from '@/features/content/ArticleCard';
+import { ArticleListLayout } from '@/features/content/ArticleListLayout';
+import { CONTENT_SECTIONS } from '@/features/content/contentSections';
 
-type Props = StaticScreenProps<{ kind: 'learning' | 'laureate' | 'story' | 'manipur_scientist' }>;
+type Props = StaticScreenProps<{ kind: ContentKind }>;
 
 export function ContentListScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { kind } = route.params;
+  const { title, subtitle } = CONTENT_SECTIONS[kind];
+
   return (
-    <ScreenLayout key={JSON.stringify(route.params)} eyebrow="Atiya" title="ContentList">
-      {null}
-    </ScreenLayout>
+    <ArticleListLayout
+      eyebrow="Read"
+      title={title}
+      subtitle={subtitle}
+      kind={kind}
+      renderItem={(article) => (
+        <ArticleCard
+          article={article}
+          onPress={() => navigation.navigate('ContentDetail', { contentId: article.id })}
+        />
+      )}
+    />
   );
 }

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { FormScreenLayout } from '@/components/form/FormScreenLayout';
+
+import type { PublishingEditor } from './usePublishingEditor';
+
+type Props<Values> = { editor: PublishingEditor<Values>; children: ReactNode };
+
+export function PublishingEditorLayout<Values>({ editor, children }: Props<Values>): ReactElement {
+  const { itemName, itemId, isNew, form, upload, deleteMutation } = editor;
+
+  return (
+    <FormScreenLayout
+      eyebrow="Admin"
+      title={`${isNew ? 'New' : 'Edit'} ${itemName}`}
+      form={form}
+      submitLabel={`Save ${itemName}`}
+      isSubmitDisabled={upload.isPending}
+    >
+      {children}
+      {!isNew && (
+        <DeleteButton itemName={itemName} itemId={itemId} mutation={deleteMutation} form={form} />
+      )}
+    </FormScreenLayout>
+  );
+}
