@@ -9,6 +9,8 @@ import {
   TEST_MEMBER,
 } from './support/renderApp';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 const UKHRUL = {
   id: 'spot-1',
   name: 'Ukhrul',
