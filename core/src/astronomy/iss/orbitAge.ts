@@ -15,6 +15,11 @@ export function computeOrbitAgeDays({ epochAt }: OrbitEpoch, now: Date): number 
   return (now.getTime() - Date.parse(epochAt)) / millisecondsInDay;
 }
 
+/** The last instant for which `elements` give a position. */
+export function getOrbitExpiry(elements: OrbitEpoch): Date {
+  return new Date(Date.parse(elements.epochAt) + ORBIT_MAX_AGE_DAYS * millisecondsInDay);
+}
+
 /** SGP4's error grows on both sides of the epoch, so the limits apply to a future epoch too. */
 export function getOrbitFreshness(elements: OrbitEpoch, now: Date): OrbitFreshness {
   const distanceDays = Math.abs(computeOrbitAgeDays(elements, now));

@@ -1,11 +1,11 @@
-import { millisecondsInDay, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
 import type { Coordinates } from '../../geography/coordinates';
 import type { OrbitElements } from '../../schemas/orbitElements';
 import { CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES } from '../darkness';
 import { assertValidObserver } from '../observer';
 import { findTransitionMs, restrictRange, type TimeRange } from './bisection';
-import { getOrbitFreshness, ORBIT_MAX_AGE_DAYS } from './orbitAge';
+import { getOrbitExpiry, getOrbitFreshness } from './orbitAge';
 import {
   computeSunPositionKm,
   convertToTopocentric,
@@ -113,7 +113,7 @@ export function* findIssPasses(
   assertValidObserver(observer);
   if (getOrbitFreshness(elements, now) === 'expired') return [];
   const context = { propagate: createPropagator(elements), observer };
-  const expiryMs = Date.parse(elements.epochAt) + ORBIT_MAX_AGE_DAYS * millisecondsInDay;
+  const expiryMs = getOrbitExpiry(elements).getTime();
   const passes: IssPass[] = [];
 
   let timeMs = now.getTime() - MAX_PASS_DURATION_MS;

@@ -16,6 +16,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { type Stat, StatRow } from '@/components/StatRow';
 
 import type { Site } from '../location/useSite';
+import { formatTimeSpan } from '../sky/skyText';
 import { CloudBars } from './CloudBars';
 import { ForecastAge } from './ForecastAge';
 import { MissingForecast } from './MissingForecast';
@@ -32,14 +33,6 @@ function listForecastStats(row: HourlyConditions, time: Date, zone: DisplayZone)
     },
     { label: 'Seeing', value: `${row.seeing} of 5` },
   ];
-}
-
-function listDarknessStats({ darkness }: Night, zone: DisplayZone): Stat[] {
-  if (!darkness) return [];
-  const times = [darkness.startsAt, darkness.endsAt].map((time) =>
-    formatInstant(time, 'time', zone),
-  );
-  return [{ label: 'Darkness', value: times.join(' – ') }];
 }
 
 export function ConditionsSection({ site, night, time }: Props): ReactElement {
@@ -59,7 +52,9 @@ export function ConditionsSection({ site, night, time }: Props): ReactElement {
   const shownRow = nightRows.find(({ hourAt }) => !hasHourEnded(hourAt, time)) ?? nightRows.at(-1);
   const stats = [
     ...(shownRow ? listForecastStats(shownRow, time, site.zone) : []),
-    ...listDarknessStats(night, site.zone),
+    ...(night.darkness
+      ? [{ label: 'Darkness', value: formatTimeSpan(night.darkness, site.zone) }]
+      : []),
   ];
 
   return (

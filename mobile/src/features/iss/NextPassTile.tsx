@@ -1,3 +1,40 @@
-export function NextPassTile(): null {
-  return null;
+import { getOrbitExpiry } from '@atiya/core/astronomy/iss/orbitAge';
+import { formatInstant } from '@atiya/core/time/formatting';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useNow } from '@/hooks/useNow';
+
+import { HomeTile } from '../home/HomeTile';
+import { useCurrentSite } from '../location/useSite';
+import { formatPassPath, formatPassStart } from './passText';
+import { useIssStatus } from './useIssStatus';
+import { useVisiblePasses } from './useVisiblePasses';
+
+export function NextPassTile(): ReactElement {
+  const navigation = useNavigation();
+  const site = useCurrentSite();
+  const now = useNow();
+  const { isLoading } = useIssStatus();
+  const { elements, passes } = useVisiblePasses(site, now);
+
+  function describeNextPass(): { title: string; detail: string } {
+    if (!elements && !isLoading) return { title: 'Not known yet', detail: 'No recent orbit' };
+    if (!elements || !passes) return { title: 'One moment', detail: 'Finding passes…' };
+    const [pass] = passes;
+    if (!pass) {
+      const lastDate = formatInstant(getOrbitExpiry(elements), 'dayMonth', site.zone);
+      return { title: 'None visible', detail: `Up to ${lastDate}` };
+    }
+    const title = formatPassStart(pass, { now, zone: site.zone }, 'weekdayTime');
+    return { title, detail: formatPassPath(pass) };
+  }
+
+  return (
+    <HomeTile
+      eyebrow="Next ISS pass"
+      {...describeNextPass()}
+      onPress={() => navigation.navigate('IssPasses', { usesCurrentSite: true })}
+    />
+  );
 }
