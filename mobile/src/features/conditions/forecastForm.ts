@@ -7,6 +7,8 @@ import { addCalendarDays, type CalendarDate, fromWallClock } from '@atiya/core/t
 import type { ChoiceOption } from '@/components/ChoiceProps';
 import { parseNumberInput } from '@/utils/parseNumberInput';
 
+import { getNight } from '../sky/nightCache';
+
 type ForecastColumn = 'cloudPct' | 'seeing';
 
 /** Typed text by clock time (`HH:mm`), so that it survives a change of night. */
