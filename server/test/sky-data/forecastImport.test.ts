@@ -60,6 +60,7 @@ describe('parseForecastCsv', () => {
     ['a name in another case', `${HEADER}\n IMPHAL ,2027-01-14 18:00,40,4`],
     ['coordinates', 'lat,lng,hourAt,cloudPct,seeing\n24.82° N,93.94,2027-01-14 18:00,40,4'],
     ['a percent sign', `${HEADER}\nImphal,2027-01-14 18:00,40%,4`],
+    ['an exponent', `${HEADER}\nImphal,2027-01-14 18:00,4.0E+01,4`],
     ['decimal commas', 'Lat;Lon;Time;Cloud %;Seeing\n24,82;93,94;14.01.2027 18:00;39,6;4,0'],
     ['date and zone columns', `date,zone,${HEADER}\n2027-01-14,UTC,Imphal,12:30,40,4`],
   ])('reads a file with %s', (_description, text) => {

@@ -37,7 +37,9 @@ const roundedCloudSchema = z.number().nonnegative().transform(Math.round).pipe(c
 /** Returns NaN for other text. No valid value reaches 1,000, so a comma is a decimal separator. */
 function parseDecimal(text: string): number {
   const normalizedText = text.replace('−', '-').replace(',', '.');
-  return /^[+-]?(\d+(\.\d+)?|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
+  return /^[+-]?(\d+(\.\d+)?|\.\d+)(e[+-]?\d+)?$/i.test(normalizedText)
+    ? Number(normalizedText)
+    : NaN;
 }
 
 const NUMBER_FORMATS = {
