@@ -4,17 +4,15 @@ import type { FileAdapter } from '@/device/DeviceAdapters';
 
 import { createPersistedStore } from './createPersistedStore';
 
-/** A photo that the server has, by its path, or a file on the device that is not uploaded yet. */
-export type PhotoSource = { origin: 'server' | 'device'; uri: string };
+/** A photo that the server already has, or a persisted file that is still to be uploaded. */
+export type DraftPhoto = { origin: 'server'; path: string } | { origin: 'draft'; fileName: string };
 
 export type JournalDraft = {
   /** The id of the entry that the draft creates or replaces. */
   id: string;
   memberId: string;
   details: JournalDetails;
-  photo: PhotoSource | null;
-  /** True when the server may hold a photo for this entry, which a null `photo` then removes. */
-  hadPhoto: boolean;
+  photo: DraftPhoto | null;
   /** The server's reason for refusing the draft, which is not sent again until it is edited. */
   refusalMessage: string | null;
 };
@@ -32,6 +30,10 @@ export function countDrafts(memberId: string): number {
   return listDrafts(memberId).length;
 }
 
+function getPhotoFileName(draft: JournalDraft | null | undefined): string | undefined {
+  return draft?.photo?.origin === 'draft' ? draft.photo.fileName : undefined;
+}
+
 /** Replaces the draft `draftId`, or removes it for null, and deletes a file that is left unused. */
 export async function replaceDraft(
   draftId: string,
@@ -39,11 +41,11 @@ export async function replaceDraft(
   files: FileAdapter,
 ): Promise<void> {
   const { drafts } = useJournalDraftStore.getState();
-  const oldPhoto = drafts.find(({ id }) => id === draftId)?.photo;
+  const oldFileName = getPhotoFileName(drafts.find(({ id }) => id === draftId));
   const otherDrafts = drafts.filter(({ id }) => id !== draftId);
   useJournalDraftStore.setState({ drafts: newDraft ? [newDraft, ...otherDrafts] : otherDrafts });
-  if (oldPhoto?.origin === 'device' && oldPhoto.uri !== newDraft?.photo?.uri) {
-    await files.deleteFile(oldPhoto.uri);
+  if (oldFileName !== undefined && oldFileName !== getPhotoFileName(newDraft)) {
+    await files.deleteFile(oldFileName);
   }
 }
 

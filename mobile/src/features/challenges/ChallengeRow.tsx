@@ -2,9 +2,9 @@ import type { Challenge } from '@atiya/core/schemas/challenge';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 
+import { ChallengeThumbnail } from './ChallengeThumbnail';
 import { formatChallengeMonth } from './challengeText';
 
 type Props = { challenge: Challenge };
@@ -15,7 +15,7 @@ export function ChallengeRow({ challenge }: Props): ReactElement {
 
   return (
     <ListRow
-      leading={<IconTile icon="trophy-outline" size={52} />}
+      leading={<ChallengeThumbnail challenge={challenge} />}
       title={`${formatChallengeMonth(challenge.month, 'longMonth')} challenge`}
       subtitle={challenge.goal}
       onPress={() => navigation.navigate('Challenge', { challengeId: challenge.id })}

@@ -2,7 +2,6 @@ import { isAdmin, isVerifiedMember } from '@atiya/core/rules/access';
 import type {
   Challenge,
   ChallengeEntry,
-  ChallengeInput,
   Participation,
   Submission,
 } from '@atiya/core/schemas/challenge';
@@ -13,6 +12,8 @@ import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { useApiQuery, usePagedApiQuery } from '@/hooks/useApiQuery';
 import { memberClient } from '@/services/apiClients';
 import { useMember } from '@/state/sessionStore';
+
+import { applyListFallback } from '../community/applyListFallback';
 
 export const CHALLENGE_QUERY_KEYS: QueryKey[] = [
   ['public', 'challenges'],
@@ -27,14 +28,13 @@ export function useChallenges(): UseInfiniteQueryResult<Challenge[]> {
   });
 }
 
-/** Until the challenge has loaded, and offline, `data` is its copy in the list. */
 export function useChallenge(challengeId: string): QueryState<Challenge> {
   const listedChallenge = useChallenges().data?.find(({ id }) => id === challengeId);
   const query = useApiQuery<Challenge>({
     queryKey: ['public', 'challenges', challengeId],
     url: `/challenges/${challengeId}`,
   });
-  return { ...query, data: query.data ?? listedChallenge };
+  return applyListFallback(query, listedChallenge);
 }
 
 /** An admin's list includes the submitted journal entries. */
@@ -71,18 +71,4 @@ export function useSubmitEntry(challengeId: string): ApiMutation<Submission> {
 
 export function useAdminChallenges(): UseInfiniteQueryResult<Challenge[]> {
   return usePagedApiQuery({ queryKey: ['member', 'challenges', 'list'], url: '/admin/challenges' });
-}
-
-export function useSaveChallenge(challengeId: string): ApiMutation<ChallengeInput> {
-  return useApiMutation(
-    (input: ChallengeInput) => memberClient.put(`/admin/challenges/${challengeId}`, input),
-    CHALLENGE_QUERY_KEYS,
-  );
-}
-
-export function useDeleteChallenge(): ApiMutation<string> {
-  return useApiMutation(
-    (challengeId: string) => memberClient.delete(`/admin/challenges/${challengeId}`),
-    CHALLENGE_QUERY_KEYS,
-  );
 }

@@ -1,0 +1,76 @@
+import { getSocietyZoneSuffix } from '@atiya/core/time/formatting';
+import type { ReactElement } from 'react';
+
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { FormScreenLayout } from '@/components/form/FormScreenLayout';
+import { TextField } from '@/components/form/TextField';
+import { useDevice } from '@/device/DeviceContext';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { replaceDraft } from '@/state/journalDraftStore';
+
+import { PhotoPickerField } from '../photos/PhotoPickerField';
+import { useDeleteJournalEntry } from './journalQueries';
+import { SEEING_OPTIONS } from './journalText';
+import { type JournalFormValues, useJournalForm } from './useJournalForm';
+
+const FORM_TITLES = { new: 'New entry', entry: 'Edit entry', draft: 'Edit draft' } as const;
+
+export type JournalFormSource = { kind: keyof typeof FORM_TITLES; values: JournalFormValues };
+
+type Props = { entryId: string; memberId: string; source: JournalFormSource };
+
+export function JournalForm({ entryId, memberId, source }: Props): ReactElement {
+  const { files } = useDevice();
+  const form = useJournalForm(entryId, memberId, source.values);
+  const entryDeletion = useDeleteJournalEntry();
+  const draftDeletion = useApiMutation((draftId: string) => replaceDraft(draftId, null, files), []);
+  const zoneSuffix = getSocietyZoneSuffix(form.values.observedAt);
+
+  return (
+    <FormScreenLayout
+      eyebrow="Journal"
+      title={FORM_TITLES[source.kind]}
+      form={form}
+      submitLabel="Save entry"
+    >
+      <TextField
+        name="target"
+        label="Target"
+        placeholder="What you observed"
+        autoCapitalize="words"
+        nextField="locationName"
+      />
+      <DateTimeField
+        name="observedAt"
+        label="Observed"
+        zone="society"
+        hint={zoneSuffix ? `In${zoneSuffix}` : undefined}
+      />
+      <TextField
+        name="locationName"
+        label="Location (optional)"
+        hint="Only you ever see this"
+        autoCapitalize="words"
+        nextField="notes"
+      />
+      <ChoiceField
+        name="seeing"
+        label="Seeing"
+        options={SEEING_OPTIONS}
+        hint="1 is a boiling, blurred view; 5 is perfectly steady"
+      />
+      <TextField name="notes" label="Notes" placeholder="What you saw, and with what" multiline />
+      <PhotoPickerField name="photo" label="Photo (optional)" />
+      {source.kind !== 'new' && (
+        <DeleteButton
+          itemName={source.kind}
+          itemId={entryId}
+          mutation={source.kind === 'draft' ? draftDeletion : entryDeletion}
+          form={form}
+        />
+      )}
+    </FormScreenLayout>
+  );
+}
