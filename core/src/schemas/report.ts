@@ -17,6 +17,7 @@ export const reportedPostSchema = reportTargetSchema.extend({
   authorName: z.string(),
   title: z.string().nullable(),
   body: z.string().nullable(),
+  imageUrl: z.string().nullable(),
   hidden: z.boolean(),
   openReportCount: z.number(),
   reportedAt: z.string(),

@@ -4,10 +4,11 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { insertMember } from '../support/insertMember';
 import { insertReply, insertThread } from '../support/insertPosts';
+import { insertPhoto, uploadPhoto } from '../support/observations';
 import { setUpDiscussions } from './setUpDiscussions';
 
-const { database, members, sendAs, listItems, runAsMember, deleteMember } =
-  await setUpDiscussions();
+const backend = await setUpDiscussions();
+const { database, members, sendAs, listItems, runAsMember, deleteMember } = backend;
 
 const QUEUE_URL = '/admin/reported-posts';
 
@@ -26,17 +27,7 @@ const TARGET_TYPES = [
   {
     targetType: 'photo',
     table: 'photos',
-    insertTarget: () =>
-      database
-        .insertInto('photos')
-        .values({
-          memberId: members.author.id,
-          title: 'Moon',
-          storagePath: randomUUID(),
-          status: 'approved',
-        })
-        .returning('id')
-        .executeTakeFirstOrThrow(),
+    insertTarget: () => insertPhoto(database, members.author),
   },
 ];
 
@@ -204,4 +195,16 @@ describe('a thread with a reply', () => {
 
     expect(response.statusCode).toBe(404);
   });
+});
+
+it("serves a hidden photo's image to admins and not in the gallery", async () => {
+  const { id } = (await uploadPhoto(backend, members.author)).json();
+  await database.updateTable('photos').set({ status: 'approved' }).execute();
+
+  await reportInParallel({ targetType: 'photo', targetId: id }, 3);
+
+  const [{ imageUrl }] = await listItems(members.admin, QUEUE_URL);
+  expect((await sendAs(members.admin, 'GET', imageUrl)).statusCode).toBe(200);
+  expect((await sendAs(null, 'GET', imageUrl)).statusCode).toBe(404);
+  expect(await listItems(null, '/photos?status=approved')).toEqual([]);
 });

@@ -55,10 +55,10 @@ export function ReportedPostCard({ post }: Props): ReactElement {
           tone={hidden ? 'error' : 'accent'}
         />
       </View>
-      {targetType === 'photo' && (
+      {post.imageUrl !== null && (
         <RemoteImage
           isPrivate
-          path={`/photos/${post.targetId}/full`}
+          path={post.imageUrl}
           alt="The reported photo"
           contentFit="contain"
           style={styles.photo}

@@ -55,6 +55,7 @@ export function listReportedPosts(
     .innerJoin('memberNames as author', 'author.id', 'target.memberId')
     .select(['post.id', 'post.targetType', 'post.targetId', 'openReportCount', 'reportedAt'])
     .select(['target.threadId', 'title', 'body', 'hidden', 'author.name as authorName'])
+    .select(sql<string | null>`'/photos/' || post.photo_id || '/image/full'`.as('imageUrl'))
     .where('openReportCount', '>', 0);
   return selectPage(query, {
     timeColumn: 'reportedAt',
