@@ -28,6 +28,7 @@ export function RankedTargetRow({
   const { width, fontScale } = useWindowDimensions();
   const { object, time, isWashedOutByMoon } = target;
   const timeLabel = isTonight && time <= now ? 'Now' : formatInstant(time, 'time', site.zone);
+  const isUnnamed = object.kind === 'deep_sky' && object.designations.includes(object.name);
   const scorePercent = Math.round(target.score * 100);
   const description = `${object.name}, ${timeLabel}, ${describePosition(target)}, score ${scorePercent}`;
 
@@ -40,7 +41,10 @@ export function RankedTargetRow({
       >
         <ObjectPicture night={night} object={object} time={time} size={44} />
         <View style={styles.text}>
-          <AppText variant="label">{object.name}</AppText>
+          <AppText variant="label">
+            {object.name}
+            {isUnnamed && <AppText variant="secondary">{` ${object.category}`}</AppText>}
+          </AppText>
           <AppText variant="secondary">{`${timeLabel} · ${formatPosition(target)}`}</AppText>
           {isWashedOutByMoon && (
             <AppText variant="caption" color="accentText">

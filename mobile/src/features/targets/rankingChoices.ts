@@ -19,7 +19,7 @@ export const TARGET_FILTER_OPTIONS: ChoiceOption<TargetFilter>[] = [
 
 export function listSpanOptions(isDarkNow: boolean): ChoiceOption<RankingSpanOption>[] {
   return [
-    { value: 'next_3_hours', label: isDarkNow ? 'Next 3 hours' : 'First 3 dark hours' },
-    { value: 'rest_of_night', label: isDarkNow ? 'Rest of the night' : 'Whole night' },
+    { value: 'next_3_hours', label: isDarkNow ? 'Next 3 hours' : 'First 3 hours' },
+    { value: 'rest_of_night', label: 'Until dawn' },
   ];
 }

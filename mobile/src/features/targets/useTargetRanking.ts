@@ -5,6 +5,7 @@ import {
   type TargetFilter,
   type TargetRanking,
 } from '@atiya/core/astronomy/targetRanking';
+import { listPlanetStates } from '@atiya/core/astronomy/visibility';
 import type { Instrument } from '@atiya/core/catalog/skyObject';
 import { areConditionsStale, selectConditionsInSpan } from '@atiya/core/rules/conditions';
 import type { HourlyConditions } from '@atiya/core/schemas/conditions';
@@ -21,13 +22,23 @@ type RankingChoices = {
   spanOption: RankingSpanOption;
 };
 
+export type Dawn = { darknessEndedAt: Date; visiblePlanetNames: string[] };
+
 export type NightRanking = SelectedNight &
   TargetRanking & {
     /** Set between the end of darkness and sunrise, when the following night is ranked instead. */
-    darknessEndedAt: Date | null;
+    dawn: Dawn | null;
     /** A stale forecast hour among those that the scores use. */
     staleConditions: HourlyConditions | undefined;
   };
+
+function findDawn({ night, isTonight, now }: SelectedNight): Dawn | null {
+  if (!isTonight || !night.darkness || now < night.darkness.endsAt) return null;
+  const visiblePlanetNames = listPlanetStates(night, now)
+    .filter(({ visibility }) => visibility === 'visible')
+    .map(({ object }) => object.name);
+  return { darknessEndedAt: night.darkness.endsAt, visiblePlanetNames };
+}
 
 export function useTargetRanking({ instrument, filter, spanOption }: RankingChoices): NightRanking {
   const selection = useSelectedNight();
@@ -35,18 +46,16 @@ export function useTargetRanking({ instrument, filter, spanOption }: RankingChoi
 
   return useMemo(() => {
     const { site, now } = selection;
-    const { darkness, date } = selection.night;
-    const darknessEndedAt =
-      selection.isTonight && darkness && now >= darkness.endsAt ? darkness.endsAt : null;
-    const night = darknessEndedAt
-      ? getNight(site.coordinates, addCalendarDays(date, 1))
+    const dawn = findDawn(selection);
+    const night = dawn
+      ? getNight(site.coordinates, addCalendarDays(selection.night.date, 1))
       : selection.night;
-    const isTonight = selection.isTonight && darknessEndedAt === null;
+    const isTonight = selection.isTonight && dawn === null;
 
     const span = getRankingSpan(night, isTonight ? now : night.timeline.startsAt, spanOption);
     const forecastHours = span && conditions ? selectConditionsInSpan(conditions, span) : [];
     const staleConditions = forecastHours.find((hour) => areConditionsStale(hour, now));
     const ranking = rankTargets(night, { span, instrument, filter, forecastHours });
-    return { site, now, night, isTonight, darknessEndedAt, staleConditions, ...ranking };
+    return { site, now, night, isTonight, dawn, staleConditions, ...ranking };
   }, [selection, conditions, instrument, filter, spanOption]);
 }
