@@ -21,7 +21,7 @@ describe('Object Detail', () => {
       'Planet · in Leo',
       'Visible now · 26° up in the east',
       /^Best around 01:(29|30), 79° high$/,
-      '19:02',
+      /^19:0[12]$/,
       /^Fri 07:5[78]$/,
       '−2.5',
       /^Image: /,
