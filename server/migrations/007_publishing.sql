@@ -50,6 +50,11 @@ create table content_items (
 create index content_items_list_index on content_items (public, position, id);
 create index content_items_image_index on content_items (image_id);
 
+create view image_references as
+select image_id from digests
+union all select image_id from featured_images
+union all select image_id from content_items;
+
 -- Deletes the image that the changed row referred to, and every upload older than a day, unless
 -- a row refers to it. A locked image is being attached by another transaction.
 create function delete_unused_images() returns trigger
@@ -59,9 +64,7 @@ begin
     select id from images
     where (id = (to_jsonb(old) ->> 'image_id')::uuid
         or created_at < get_request_time() - interval '1 day')
-      and not exists (select from digests where image_id = images.id)
-      and not exists (select from featured_images where image_id = images.id)
-      and not exists (select from content_items where image_id = images.id)
+      and not exists (select from image_references where image_id = images.id)
     for update skip locked
   );
   return null;

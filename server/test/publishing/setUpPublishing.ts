@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 
 import sharp from 'sharp';
 import { beforeEach } from 'vitest';
 
 import { insertAdmin } from '../support/insertMember';
+import { countMediaFiles } from '../support/observations';
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
 export const DIGEST_INPUT = { date: '2027-01-14', title: 'Test digest', body: 'Look up.' };
@@ -60,9 +60,6 @@ export async function setUpPublishing() {
       return (await uploadFile(await image.png().toBuffer())).json().id;
     },
 
-    async countMediaFiles() {
-      await backend.runJobs();
-      return (await readdir(backend.mediaDirectory)).length;
-    },
+    countMediaFiles: () => countMediaFiles(backend),
   };
 }

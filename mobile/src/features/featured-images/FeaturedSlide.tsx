@@ -42,8 +42,8 @@ export function FeaturedSlide({ image, index, width, scrollIndex }: Props): Reac
         <PublishedImage imageId={image.imageId} contentFit="cover" />
       </Animated.View>
       <LinearGradient
-        colors={[colors.transparent, colors.scrim]}
-        locations={[0, 0.55]}
+        colors={[colors.transparent, colors.scrim, colors.background]}
+        locations={[0, 0.5, 1]}
         style={styles.caption}
       >
         <AppText variant="sectionTitle" numberOfLines={2}>

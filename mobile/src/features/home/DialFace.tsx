@@ -56,7 +56,7 @@ export function DialFace({ night, now, zone, size }: Props): ReactElement {
       <G fill="none" strokeWidth={14}>
         <Circle r={RING_RADIUS} stroke={colors.daylight} />
         {renderArcs([night.sunDown], colors.sunset)}
-        {/* Each darker band is slightly wider, so that no fringe of the one beneath shows. */}
+        {/* These two bands are slightly wider, so that no orange fringe shows around them. */}
         <G strokeWidth={14.4}>{renderArcs([night.civilDarkness], colors.civilTwilight)}</G>
         <G strokeWidth={14.8}>{renderArcs([night.darkness], colors.nauticalTwilight)}</G>
         {renderArcs([night.fullDarkness], colors.night)}

@@ -5,6 +5,7 @@ import {
 } from '@atiya/core/schemas/content';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -57,12 +58,15 @@ export function ContentEditorScreen({ route }: Props): ReactElement {
         label="Summary (optional)"
         hint="One sentence, shown in the list and under the title."
         nextField="body"
+        multiline
+        style={styles.summary}
       />
       <TextField
         name="body"
         label="Text"
         hint="Markdown: ## Heading, **bold**, - list item, [link](https://…). Leave an empty line between paragraphs."
         multiline
+        style={styles.body}
       />
       <Button variant="outlined" icon="reader-outline" label="Preview" onPress={openPreview} />
       <ImageUploadField upload={editor.upload} isOptional captionFields={CAPTION_FIELDS} />
@@ -89,3 +93,8 @@ export function ContentEditorScreen({ route }: Props): ReactElement {
     </PublishingEditorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { minHeight: 88 },
+  body: { minHeight: 260 },
+});

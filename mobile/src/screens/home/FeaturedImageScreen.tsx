@@ -13,7 +13,7 @@ export function FeaturedImageScreen({ route }: Props): ReactElement {
 
   return (
     <ScreenLayout eyebrow={`Featured · ${formatCalendarDate(date, 'date')}`} title={title}>
-      <CaptionedImage imageId={imageId} credit={credit} aspectRatio={4 / 5} />
+      <CaptionedImage imageId={imageId} credit={credit} aspectRatio={1} />
     </ScreenLayout>
   );
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addCalendarDays, getCalendarDate } from '@atiya/core/time/timeZone';
 
 import type { Clock } from '../../adapters/clock';
@@ -40,8 +42,9 @@ export async function loadStarterContent({
     const caption = captions[fileName];
     if (!caption) throw new Error(`images.yaml has no entry for ${fileName}`);
     const encodedImage = await encodeImage(getStarterImagePath(fileName));
-    const { id } = await insertImage(database, await storeImage(mediaStorage, encodedImage));
-    const image = { id, ...caption };
+    const storagePath = await storeImage(mediaStorage, encodedImage);
+    const image = { id: randomUUID(), ...caption };
+    await insertImage(database, { id: image.id, storagePath });
     loadedImages.set(fileName, image);
     return image;
   }

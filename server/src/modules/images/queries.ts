@@ -1,14 +1,11 @@
-import type { UploadedImage } from '@atiya/core/schemas/publishedImage';
-
 import type { Database } from '../../database/connection';
 
 /** The database deletes an image that no item refers to; see `delete_unused_images`. */
-export function insertImage(database: Database, storagePath: string): Promise<UploadedImage> {
-  return database
-    .insertInto('images')
-    .values({ storagePath })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export async function insertImage(
+  database: Database,
+  image: { id: string; storagePath: string },
+): Promise<void> {
+  await database.insertInto('images').values(image).execute();
 }
 
 export async function getImageStoragePath(database: Database, imageId: string): Promise<string> {

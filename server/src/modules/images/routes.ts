@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { uploadedImageSchema } from '@atiya/core/schemas/publishedImage';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { deleteImage, imageParametersSchema, sendImage, storeImage } from '../../media/imageFiles';
+import { imageParametersSchema, sendImage } from '../../media/imageFiles';
 import { readImageUpload } from '../../media/readImageUpload';
+import { storeImageWithRow } from '../../media/storeImageWithRow';
 import { getImageStoragePath, insertImage } from './queries';
 
 // The bytes behind an id never change: a replacement is a new upload with a new id.
@@ -14,14 +17,12 @@ export const imageRoutes: FastifyPluginAsyncZod = async (server) => {
     { config: { access: 'admin' }, schema: { response: { 201: uploadedImageSchema } } },
     async (request, reply) => {
       const { image } = await readImageUpload(request);
-      const storagePath = await storeImage(server.mediaStorage, image);
-      const uploadedImage = await request
-        .runTransaction((transaction) => insertImage(transaction, storagePath))
-        .catch(async (error: unknown) => {
-          await deleteImage(server.mediaStorage, storagePath);
-          throw error;
-        });
-      return reply.code(201).send(uploadedImage);
+      const id = randomUUID();
+      await storeImageWithRow(request, image, async (transaction, storagePath) => {
+        await insertImage(transaction, { id, storagePath });
+        return storagePath;
+      });
+      return reply.code(201).send({ id });
     },
   );
 
