@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 // Every zone's UTC offset is a multiple of 15 minutes.
 const SEARCH_STEP_MS = millisecondsInHour / 4;
 const LONG_SPAN_MS = 16 * millisecondsInHour;
-const EDGE_MARGIN_FRACTION = 0.06;
+const EDGE_MARGIN_FRACTION = 0.04;
 const LABEL_WIDTH = 56;
 
 type Props = { span: TimeSpan; zone: DisplayZone };
