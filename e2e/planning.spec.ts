@@ -34,7 +34,7 @@ test('a sky event that an admin publishes reaches the device calendar', async ({
   await app.pickValue('Peak time', '04:00');
   await app.getField('Visibility note').fill('Low in the east');
   await app.getButton('Save sky event').click();
-  await app.getText('Sky event saved').waitFor();
+  await app.getText('The sky event was saved').waitFor();
 
   await app.open('SkyCalendar', options);
   await app.getButton('Next month').click();

@@ -6,7 +6,7 @@ import { memberClient } from '@/services/apiClients';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
-export type EditorMutations<Input> = {
+type EditorMutations<Input> = {
   saveMutation: ApiMutation<Input>;
   deleteMutation: ApiMutation<string>;
 };

@@ -5,7 +5,7 @@ import {
   skyEventInputSchema,
 } from '@atiya/core/schemas/skyEvent';
 import { fromWallClock, getCalendarDate } from '@atiya/core/time/timeZone';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -13,11 +13,9 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/components/form/useForm';
+import { useAdminEditor } from '@/components/form/useAdminEditor';
 import { Notice } from '@/components/Notice';
 import { ENTRY_TYPE_NAMES } from '@/features/sky-calendar/entryText';
-import { useSkyEventMutations } from '@/features/sky-calendar/useSkyEvents';
-import { showToast } from '@/state/toastStore';
 
 const TYPE_OPTIONS = SKY_EVENT_TYPES.map((value) => ({ value, label: ENTRY_TYPE_NAMES[value] }));
 
@@ -30,17 +28,13 @@ function createDefaultValues(): SkyEventInput {
 
 export function SkyEventEditorScreen({ route }: Props): ReactElement {
   const { skyEvent } = route.params;
-  const navigation = useNavigation();
   const [defaultValues] = useState(createDefaultValues);
-  const { saveMutation, deleteMutation } = useSkyEventMutations(skyEvent?.id);
-  const form = useForm({
+  const { form, deleteMutation } = useAdminEditor({
+    resource: 'sky-events',
+    itemName: 'sky event',
+    savedItemId: skyEvent?.id,
     initialValues: skyEvent ?? defaultValues,
     schema: skyEventInputSchema,
-    onSubmit: saveMutation.submit,
-    onSuccess() {
-      showToast('Sky event saved');
-      navigation.goBack();
-    },
   });
 
   return (

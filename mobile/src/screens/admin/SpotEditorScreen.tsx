@@ -1,5 +1,5 @@
 import { type Spot, spotInputSchema } from '@atiya/core/schemas/spot';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -7,11 +7,9 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/components/form/useForm';
+import { useAdminEditor } from '@/components/form/useAdminEditor';
 import { BORTLE_VALUES } from '@/features/spots/bortleClasses';
 import { BortleScale } from '@/features/spots/BortleScale';
-import { useSpotMutations } from '@/features/spots/useSpots';
-import { showToast } from '@/state/toastStore';
 import { parseNumberInput } from '@/utils/parseNumberInput';
 
 const BORTLE_OPTIONS = BORTLE_VALUES.map((value) => ({ value, label: String(value) }));
@@ -23,9 +21,10 @@ type Props = StaticScreenProps<{ spot?: Spot }>;
 
 export function SpotEditorScreen({ route }: Props): ReactElement {
   const { spot } = route.params;
-  const navigation = useNavigation();
-  const { saveMutation, deleteMutation } = useSpotMutations(spot?.id);
-  const form = useForm({
+  const { form, deleteMutation } = useAdminEditor({
+    resource: 'spots',
+    itemName: 'spot',
+    savedItemId: spot?.id,
     initialValues: {
       name: spot?.name ?? '',
       lat: String(spot?.lat ?? ''),
@@ -39,11 +38,6 @@ export function SpotEditorScreen({ route }: Props): ReactElement {
       lat: parseNumberInput(values.lat),
       lng: parseNumberInput(values.lng),
     }),
-    onSubmit: saveMutation.submit,
-    onSuccess() {
-      showToast('Spot saved');
-      navigation.goBack();
-    },
   });
 
   return (
