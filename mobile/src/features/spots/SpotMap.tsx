@@ -1,4 +1,4 @@
-import type { Coordinates } from '@atiya/core/geography/coordinates';
+import { computeDistanceKm, type Coordinates, IMPHAL } from '@atiya/core/geography/coordinates';
 import { MANIPUR_OUTLINE } from '@atiya/core/geography/outlines';
 import type { Spot } from '@atiya/core/schemas/spot';
 import type { ReactElement } from 'react';
@@ -11,6 +11,8 @@ import { AdaptiveMap } from '@/features/map/AdaptiveMap';
 import { toNamedSite } from './useSpots';
 
 const REGION_MARGIN_FACTOR = 1.14;
+// Framing a more distant spot would merge the pins of Manipur into one cluster.
+const MAX_FRAMED_DISTANCE_KM = 200;
 
 type Props = { spots: Spot[]; selectedSpotId: string; onSelect: (spotId: string) => void };
 
@@ -26,7 +28,7 @@ function computeBoundingRegion(positions: Coordinates[]): MapProps['region'] {
   };
 }
 
-/** Shows all of Manipur, and any spot outside it. */
+/** Frames all of Manipur and the spots near it. */
 export function SpotMap({ spots, selectedSpotId, onSelect }: Props): ReactElement {
   const markers = spots.map((spot) => ({
     id: spot.id,
@@ -34,10 +36,10 @@ export function SpotMap({ spots, selectedSpotId, onSelect }: Props): ReactElemen
     coordinates: toNamedSite(spot).coordinates,
     isSelected: spot.id === selectedSpotId,
   }));
-  const region = computeBoundingRegion([
-    ...MANIPUR_OUTLINE,
-    ...markers.map(({ coordinates }) => coordinates),
-  ]);
+  const framedPositions = markers
+    .map(({ coordinates }) => coordinates)
+    .filter((coordinates) => computeDistanceKm(IMPHAL, coordinates) <= MAX_FRAMED_DISTANCE_KM);
+  const region = computeBoundingRegion([...MANIPUR_OUTLINE, ...framedPositions]);
 
   return (
     <Card style={styles.card}>

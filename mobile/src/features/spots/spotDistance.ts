@@ -12,7 +12,7 @@ function computeSpotDistanceKm(spot: Spot, site: Site): number {
 export function describeSpotDistance(spot: Spot, site: Site): string {
   const distanceKm = computeSpotDistanceKm(spot, site);
   const origin = site.source === 'device' ? 'you' : site.name;
-  return `${distanceKm < 1 ? 'under 1' : Math.round(distanceKm)} km from ${origin}`;
+  return `${distanceKm < 1 ? 'under 1' : Math.round(distanceKm)}\u00A0km from ${origin}`;
 }
 
 /** Darkest first, and nearest to `site` first within a Bortle class. */
