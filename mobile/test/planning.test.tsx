@@ -38,7 +38,8 @@ describe('Sky Calendar', () => {
 
     await renderCalendar('2027-01-01T06:30:00Z');
 
-    expect(screen.getByText('Quadrantids meteor shower on Monday 4 January')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add to calendar: Quadrantids meteor shower')).toBeOnTheScreen();
+    expect(screen.getByText(/^Look from 0\d:\d\d on Monday 4 January/)).toBeOnTheScreen();
     expect(screen.getByText('Could not load the entries from the society.')).toBeOnTheScreen();
   });
 
@@ -63,7 +64,7 @@ describe('Dark-Sky Map', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderApp('DarkSkyMap');
 
-    await pressButton(/55 km from Imphal/);
+    await pressButton(/55\skm from Imphal/);
     await pressButton('Directions');
 
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/=25\.1167%2C94\.3667$/));

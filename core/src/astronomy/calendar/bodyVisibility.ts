@@ -70,5 +70,5 @@ export function assessBodyVisibility(
     highest.altitudeDegrees < LOW_ALTITUDE_DEGREES && 'Find a clear horizon.',
     instrumentNote,
   );
-  return { isVisible: true, visibilityNote };
+  return { isVisible: true, visibilityNote, viewingSpan: span };
 }

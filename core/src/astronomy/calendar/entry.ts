@@ -1,6 +1,7 @@
 import type { DisplayZone } from '../../time/timeZone';
 import type { Observer } from '../observer';
 import type { BodyName } from '../positions';
+import type { TimeSpan } from '../timeSpan';
 import type { Ephemeris } from './ephemeris';
 
 export type SkyCalendarEntryType =
@@ -10,6 +11,8 @@ export type EntryVisibility = {
   /** Whether the observer can see the event in a clear sky. */
   isVisible: boolean;
   visibilityNote: string;
+  /** When to look; it need not contain the peak. An occultation has only its contacts. */
+  viewingSpan?: TimeSpan;
 };
 
 export type SkyCalendarEntry = EntryVisibility & {

@@ -1,5 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { addHours } from 'date-fns/addHours';
 
+import type { TimeSpan } from '../timeSpan';
 import type { SkyCalendarEntry, SkyCalendarEntryType } from './entry';
 
 const TYPES_BY_INTEREST: SkyCalendarEntryType[] = [
@@ -11,9 +12,18 @@ const TYPES_BY_INTEREST: SkyCalendarEntryType[] = [
   'moon_quarter',
 ];
 
-/** An entry without contacts is observed in a night next to its peak, so it lasts one more day. */
-export function hasEntryEnded({ peakAt, endsAt }: SkyCalendarEntry, now: Date): boolean {
-  return now.getTime() > (endsAt?.getTime() ?? peakAt.getTime() + millisecondsInDay);
+/** The viewing span or the contacts; for an entry with neither, the hour from its peak. */
+export function getObservingSpan({
+  viewingSpan,
+  startsAt,
+  endsAt,
+  peakAt,
+}: SkyCalendarEntry): TimeSpan {
+  return viewingSpan ?? { startsAt: startsAt ?? peakAt, endsAt: endsAt ?? addHours(peakAt, 1) };
+}
+
+export function hasEntryEnded(entry: SkyCalendarEntry, now: Date): boolean {
+  return now > entry.peakAt && now > getObservingSpan(entry).endsAt;
 }
 
 /** Returns the first entry of the most interesting type among those computed to be visible. */

@@ -61,7 +61,7 @@ function assessEclipseVisibility(
     eclipse.kind === EclipseKind.Total &&
       `Totality lasts from ${formatTime(totality.startsAt)} until ${formatTime(totality.endsAt)}.`,
   );
-  return { isVisible: true, visibilityNote };
+  return { isVisible: true, visibilityNote, viewingSpan: visibleSpan };
 }
 
 /** An entry spans the umbral phase, or the penumbral phase of an eclipse that has no other. */

@@ -76,6 +76,7 @@ function assessShowerVisibility(
   const formatTime = createTimeFormatter(peakMs, zone);
   return {
     isVisible: true,
+    viewingSpan: span,
     visibilityNote: joinSentences(
       `Watch from ${formatTime(span.startsAt)} until ${formatTime(span.endsAt)}.`,
       `The radiant is highest at ${formatTime(highest.timeMs)}, ${describeSkyPosition(highest)}.`,

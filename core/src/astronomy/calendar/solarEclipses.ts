@@ -65,6 +65,7 @@ function* findCircumstances(
     peakAt,
     ...span,
     isVisible: true,
+    viewingSpan: visibleSpan,
     visibilityNote: joinSentences(
       describeEclipseSpan('Sun', span, visibleSpan, formatTime),
       `At ${formatTime(deepestVisibleMs)} the Moon covers ${coverage} of the Sun, ${describeSkyPosition(position)}.`,

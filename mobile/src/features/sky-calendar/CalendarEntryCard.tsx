@@ -1,5 +1,5 @@
 import type { SkyCalendarEntry } from '@atiya/core/astronomy/calendar/entry';
-import { addHours } from 'date-fns/addHours';
+import { getObservingSpan } from '@atiya/core/astronomy/calendar/highlight';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,14 +28,13 @@ function VisibilityBadge({ entry }: Pick<Props, 'entry'>): ReactElement {
 
 export function CalendarEntryCard({ entry, site }: Props): ReactElement {
   const addToCalendar = useAddToCalendar();
-  const { title, peakAt, visibilityNote, needsEyeSafetyWarning } = entry;
+  const { title, visibilityNote, needsEyeSafetyWarning } = entry;
 
   function addEntryToCalendar(): void {
     addToCalendar({
       sourceId: `sky-calendar/${entry.id}`,
       title,
-      startsAt: entry.startsAt ?? peakAt,
-      endsAt: entry.endsAt ?? addHours(peakAt, 1),
+      ...getObservingSpan(entry),
       location: entry.isPublished || site.source === 'device' ? '' : site.name,
       notes: needsEyeSafetyWarning ? `${visibilityNote}\n\n${EYE_SAFETY_WARNING}` : visibilityNote,
     });

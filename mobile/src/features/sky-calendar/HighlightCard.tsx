@@ -1,4 +1,5 @@
 import type { SkyCalendarEntry } from '@atiya/core/astronomy/calendar/entry';
+import { getObservingSpan } from '@atiya/core/astronomy/calendar/highlight';
 import { formatInstant } from '@atiya/core/time/formatting';
 import type { DisplayZone } from '@atiya/core/time/timeZone';
 import type { ReactElement } from 'react';
@@ -14,13 +15,16 @@ import { EntryTypeIcon } from './EntryTypeIcon';
 type Props = { eyebrow: string; entry: SkyCalendarEntry; zone: DisplayZone };
 
 export function HighlightCard({ eyebrow, entry, zone }: Props): ReactElement {
+  const { startsAt } = getObservingSpan(entry);
+  const time = formatInstant(startsAt, 'time', zone);
+  const date = formatInstant(startsAt, 'longWeekdayDate', zone);
+
   return (
     <Card isEmphasized style={styles.card}>
       <View style={styles.text}>
         <AppText variant="eyebrow">{eyebrow}</AppText>
-        <AppText variant="sectionTitle">
-          {`${entry.title} on ${formatInstant(entry.peakAt, 'longWeekdayDate', zone)}`}
-        </AppText>
+        <AppText variant="sectionTitle">{entry.title}</AppText>
+        <AppText color="text">{`Look from ${time} on ${date}.`}</AppText>
         <AppText variant="secondary">{ENTRY_TYPE_EXPLANATIONS[entry.type]}</AppText>
         {entry.needsEyeSafetyWarning && (
           <AppText variant="smallLabel" color="error">
