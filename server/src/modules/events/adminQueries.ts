@@ -44,17 +44,18 @@ function lockEvent(transaction: Database, eventId: string): Promise<AdminEvent> 
     .executeTakeFirstOrThrow();
 }
 
-function saveNextVersion(
+async function saveNextVersion(
   transaction: Database,
   event: AdminEvent,
   changes: EventInput | { cancellationReason: string },
 ): Promise<AdminEvent> {
-  return transaction
+  await transaction
     .updateTable('events')
     .set({ ...changes, version: event.version + 1 })
     .where('id', '=', event.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .execute();
+  // `returning` would miss the promotions that the update triggers.
+  return getAdminEvent(transaction, event.id);
 }
 
 export function listAdminEvents(
