@@ -18,7 +18,7 @@ export const PRIVACY_SECTIONS = {
     paragraphs: [
       'Your name, email address, membership number and application. Admins see these. Other people see only your name, beside what you share.',
       'Your event registrations and attendance, photos, challenge entries, posts, reports and the members you block. An approved photo is public.',
-      'Your journal, which only you can read in the app. Admins cannot, except for an entry you submit to a challenge, which shows without its location.',
+      'Your journal, with any place names you write in it. Only you can read it in the app. Admins cannot, except for an entry you submit to a challenge, which shows without its location.',
       'Your password, kept only in a scrambled form that cannot be read back.',
     ],
   },
@@ -35,7 +35,7 @@ export const PRIVACY_SECTIONS = {
   control: {
     title: 'Export or delete your data',
     paragraphs: [
-      'For a copy of your data, open Profile and choose “Export my data”.',
+      'For a copy of your data, open Profile and choose “Export my data”. It is a JSON file, with the details of your photos but not the images.',
       'To delete your account, open Profile and choose “Delete account”. This removes your membership, application, registrations, photos, posts and journal. A thread that others have replied to stays as an empty “Deleted post”.',
       'If the email was never verified, deleting removes the login and leaves the approved application.',
       'Signing out clears your data and reminders from the phone.',

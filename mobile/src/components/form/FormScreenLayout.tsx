@@ -15,6 +15,7 @@ export function FormScreenLayout<Values>({
   form,
   submitLabel,
   isSubmitDisabled,
+  recoveryAction,
   footer,
   ...layoutProps
 }: Props<Values>): ReactElement {
@@ -29,6 +30,7 @@ export function FormScreenLayout<Values>({
               form={form}
               submitLabel={submitLabel}
               isSubmitDisabled={isSubmitDisabled}
+              recoveryAction={recoveryAction}
             />
           </>
         }

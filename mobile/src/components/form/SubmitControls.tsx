@@ -4,12 +4,15 @@ import { getErrorMessage, isRetryableError } from '@/services/ApiError';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import type { LabelledAction } from '../TextButton';
 import type { Form } from './useForm';
 
 export type SubmitControlsProps<Values> = {
   form: Form<Values>;
   submitLabel: string;
   isSubmitDisabled?: boolean;
+  /** Offered beside an error that a retry cannot fix. */
+  recoveryAction?: LabelledAction;
 };
 
 /** The form's error, if it has one, and its submit button. */
@@ -17,11 +20,12 @@ export function SubmitControls<Values>({
   form,
   submitLabel,
   isSubmitDisabled,
+  recoveryAction,
 }: SubmitControlsProps<Values>): ReactElement {
   const hasFieldErrors = form.submitCount > 0 && !form.isValid;
-  const retryAction = isRetryableError(form.status)
+  const errorAction = isRetryableError(form.status)
     ? { label: 'Retry', onPress: form.submitForm }
-    : undefined;
+    : recoveryAction;
 
   return (
     <>
@@ -30,7 +34,7 @@ export function SubmitControls<Values>({
           tone="error"
           icon="alert-circle-outline"
           message={hasFieldErrors ? 'Check the marked fields' : getErrorMessage(form.status)}
-          action={retryAction}
+          action={errorAction}
         />
       )}
       <Button

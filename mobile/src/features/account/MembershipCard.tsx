@@ -8,7 +8,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Logo } from '@/components/Logo';
 import { StatRow } from '@/components/StatRow';
-import { colors } from '@/theme/tokens';
+import { colors, radii } from '@/theme/tokens';
 
 import { createMemberStats } from './memberStats';
 import { StarTrails } from './StarTrails';
@@ -27,11 +27,13 @@ export function MembershipCard({ member }: Props): ReactElement {
       <StarTrails />
       <View style={styles.header}>
         <Logo size={30} />
-        {member.emailVerified ? (
-          <Badge label="Email verified" tone="success" />
-        ) : (
-          <Badge label="Email not verified" tone="accent" />
-        )}
+        <View style={styles.badgeBackground}>
+          {member.emailVerified ? (
+            <Badge label="Email verified" tone="success" />
+          ) : (
+            <Badge label="Email not verified" tone="accent" />
+          )}
+        </View>
       </View>
       <AppText variant="screenTitle" style={styles.name}>
         {member.name}
@@ -44,5 +46,7 @@ export function MembershipCard({ member }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 24, padding: 20 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // A badge is translucent, and the trails would show through its text.
+  badgeBackground: { flexShrink: 1, borderRadius: radii.tile, backgroundColor: colors.cardEnd },
   name: { fontSize: 27, lineHeight: 36 },
 });

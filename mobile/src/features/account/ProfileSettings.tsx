@@ -8,8 +8,6 @@ import { useMember } from '@/state/sessionStore';
 
 import { EventReminderSwitchRow } from '../events/EventReminderSwitchRow';
 import { LocationSwitchRow } from '../location/LocationSwitchRow';
-import { ExportDataRow } from '../privacy/ExportDataRow';
-import { SignOutRow } from './SignOutRow';
 
 export function ProfileSettings(): ReactElement {
   const navigation = useNavigation();
@@ -21,33 +19,16 @@ export function ProfileSettings(): ReactElement {
       <RowGroup>
         <LocationSwitchRow />
         {member && <EventReminderSwitchRow />}
-        {member && (
-          <ListRow
-            icon="person-outline"
-            title="Change name"
-            onPress={() => navigation.navigate('ChangeName')}
-          />
-        )}
-        {member && (
-          <ListRow
-            icon="key-outline"
-            title="Change password"
-            subtitle={member.email}
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
-        )}
         <ListRow
           icon="shield-checkmark-outline"
           title="Privacy and your data"
           onPress={() => navigation.navigate('PrivacyNotice')}
         />
-        {member && <ExportDataRow />}
         <ListRow
           icon="information-circle-outline"
           title="About and credits"
           onPress={() => navigation.navigate('Credits')}
         />
-        {member && <SignOutRow memberId={member.id} />}
       </RowGroup>
     </>
   );

@@ -6,7 +6,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { AccessNotice } from '@/features/account/AccessNotice';
-import { DeleteAccountButton } from '@/features/account/DeleteAccountButton';
+import { AccountSettings } from '@/features/account/AccountSettings';
 import { JoinSection } from '@/features/account/JoinSection';
 import { MembershipCard } from '@/features/account/MembershipCard';
 import { ProfileSettings } from '@/features/account/ProfileSettings';
@@ -54,7 +54,7 @@ export function ProfileScreen(): ReactElement {
       )}
       {isVerifiedMember(member) && <MyEventsSection />}
       <ProfileSettings />
-      <DeleteAccountButton member={member} />
+      <AccountSettings member={member} />
     </ScreenLayout>
   );
 }

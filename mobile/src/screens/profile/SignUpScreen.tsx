@@ -32,15 +32,16 @@ export function SignUpScreen(): ReactElement {
   const { name, email } = form.values;
   const actionsByErrorCode: Record<string, LabelledAction> = {
     NO_APPLICATION: {
-      label: 'Apply for membership',
+      label: 'Apply',
       onPress: () => navigation.navigate('Apply', { name, email }),
     },
     ACCOUNT_EXISTS: {
-      label: 'Reset the password',
+      label: 'Reset',
       onPress: () => navigation.navigate('ForgotPassword', { email }),
     },
   };
-  const recoveryAction = form.status instanceof ApiError && actionsByErrorCode[form.status.code];
+  const recoveryAction =
+    form.status instanceof ApiError ? actionsByErrorCode[form.status.code] : undefined;
 
   return (
     <FormScreenLayout
@@ -49,7 +50,7 @@ export function SignUpScreen(): ReactElement {
       title="Sign up"
       subtitle="Use the email address on your approved application."
       submitLabel="Create account"
-      footer={recoveryAction && <TextButton {...recoveryAction} />}
+      recoveryAction={recoveryAction}
     >
       <NameField nextField="email" hint="Shown beside your posts and photos." />
       <EmailField nextField="password" />

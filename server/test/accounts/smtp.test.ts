@@ -1,0 +1,43 @@
+import { simpleParser } from 'mailparser';
+import { expect, it } from 'vitest';
+
+import { startSmtpServer } from '../../../dev/fakes/startSmtpServer';
+import { createSmtpMailer } from '../../src/adapters/mailer';
+import { runDueJobs } from '../../src/jobs/jobRunner';
+import { enqueueMail } from '../../src/jobs/mailQueue';
+import { EMAIL, setUpAccountBackend } from './setUpAccountBackend';
+
+const backend = await setUpAccountBackend();
+
+async function deliverQueuedMail() {
+  const { smtpUrl, rawMessages, close } = await startSmtpServer();
+  const mailer = createSmtpMailer({
+    smtpUrl,
+    sender: { name: 'Test Society', address: 'noreply@example.org' },
+    replyAddress: 'society@example.org',
+  });
+  await runDueJobs({ ...backend, mailer }).finally(close);
+  return Promise.all(rawMessages.map((rawMessage) => simpleParser(rawMessage)));
+}
+
+it('delivers a code that verifies the account', async () => {
+  const member = await backend.signUpApplicant();
+
+  const [message] = await deliverQueuedMail();
+  const body = { code: message.text.match(/\d{6}/)[0] };
+  const response = await backend.sendRequest('POST', '/auth/verify', { member, body });
+
+  expect([message.to.text, message.replyTo.text]).toEqual([EMAIL, 'society@example.org']);
+  expect(response.json().emailVerified).toBe(true);
+});
+
+it('keeps a subject with a line break inside its header', async () => {
+  const subject = 'ꯑꯇꯤꯌꯥ <b>night</b>\r\nCc: other@example.org';
+  await enqueueMail(backend.database, { recipient: EMAIL, subject, body: '<b>Body</b>' });
+
+  const [message] = await deliverQueuedMail();
+
+  expect(message.subject).toBe('ꯑꯇꯤꯌꯥ <b>night</b> Cc: other@example.org');
+  expect(message.cc).toBeUndefined();
+  expect(message.html).toBe(false);
+});
