@@ -25,7 +25,7 @@ export function SearchResultRow({ object, moment }: Props): ReactElement {
       title={object.name}
       subtitle={
         <>
-          {`${classification} · `}
+          {`${classification}\n`}
           <AppText
             variant="secondary"
             color={state.visibility === 'visible' ? 'success' : 'secondaryText'}

@@ -66,10 +66,19 @@ export function ReportedPostCard({ post }: Props): ReactElement {
       )}
       {post.title !== null && <AppText variant="cardTitle">{post.title}</AppText>}
       {post.body !== null && <AppText>{post.body}</AppText>}
-      <View style={[styles.row, styles.actions]}>
+      {threadId !== null && (
+        <View style={styles.link}>
+          <TextButton
+            label="Open thread"
+            onPress={() => navigation.navigate('Thread', { threadId })}
+          />
+        </View>
+      )}
+      <View style={styles.row}>
         <Button
           label={hidden ? 'Restore' : 'Keep'}
           variant="outlined"
+          style={styles.flexible}
           isDisabled={mutation.isPending}
           onPress={() => reviewPost('restore', `${typeName} ${hidden ? 'restored' : 'kept'}`)}
         />
@@ -79,13 +88,6 @@ export function ReportedPostCard({ post }: Props): ReactElement {
           isDisabled={mutation.isPending}
           onPress={confirmRemoval}
         />
-        {threadId !== null && (
-          <TextButton
-            label="Open"
-            accessibilityLabel="Open thread"
-            onPress={() => navigation.navigate('Thread', { threadId })}
-          />
-        )}
       </View>
     </Card>
   );
@@ -93,7 +95,7 @@ export function ReportedPostCard({ post }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  actions: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  link: { alignItems: 'flex-start', marginVertical: -spacing.small },
   flexible: { flex: 1 },
   photo: { aspectRatio: 4 / 3, borderRadius: radii.tile },
 });

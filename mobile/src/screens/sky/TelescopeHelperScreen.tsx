@@ -1,7 +1,7 @@
 import type { RankingSpanOption, TargetFilter } from '@atiya/core/astronomy/targetRanking';
 import { isWithinSpan } from '@atiya/core/astronomy/timeSpan';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
@@ -69,19 +69,23 @@ export function TelescopeHelperScreen(): ReactElement {
         onChange={(value) => useInstrumentStore.setState({ instrument: value })}
       />
       <FilterChips options={TARGET_FILTER_OPTIONS} value={filter} onChange={setFilter} />
-      <View style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
         <ChoiceChips
           options={listSpanOptions(isWithinSpan(ranking.now, darkness))}
           value={spanOption}
           onChange={setSpanOption}
         />
         <LocationChip />
-      </View>
+      </ScrollView>
       <RankingSummary ranking={ranking} />
     </ListScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  row: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
 });
