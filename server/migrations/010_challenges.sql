@@ -51,8 +51,9 @@ alter table challenge_entries enable row level security;
 grant select, insert (challenge_id, member_id), update (photo_id, journal_entry_id)
   on challenge_entries to atiya_app;
 
+-- A scalar subquery reads one photo per row; for `exists`, the planner can hash the whole gallery.
 create policy challenge_entries_public on challenge_entries for select using (
-  exists (select from photos where photos.id = photo_id and status = 'approved' and not hidden)
+  (select status = 'approved' and not hidden from photos where photos.id = photo_id)
 );
 create policy challenge_entries_admin on challenge_entries for select using ((select is_admin()));
 create policy challenge_entries_owner on challenge_entries
@@ -134,22 +135,11 @@ where exists (select from challenge_entries where journal_entry_id = journal_ent
 
 grant select on submitted_journal_entries to atiya_app;
 
--- Extends the function of 007_publishing.sql to the images of challenges.
-create or replace function delete_unused_images() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  delete from images where id in (
-    select id from images
-    where (id = (to_jsonb(old) ->> 'image_id')::uuid
-        or created_at < get_request_time() - interval '1 day')
-      and not exists (select from challenges where image_id = images.id)
-      and not exists (select from digests where image_id = images.id)
-      and not exists (select from featured_images where image_id = images.id)
-      and not exists (select from content_items where image_id = images.id)
-    for update skip locked
-  );
-  return null;
-end $$;
+create or replace view image_references as
+select image_id from digests
+union all select image_id from featured_images
+union all select image_id from content_items
+union all select image_id from challenges;
 
 create trigger challenges_delete_unused_images after update of image_id or delete on challenges
   for each row execute function delete_unused_images();

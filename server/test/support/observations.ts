@@ -32,16 +32,18 @@ export async function createUploadBody(fields = {}, bytes) {
   return body;
 }
 
+function sendUpload({ server }, member, request) {
+  return server.inject({ ...request, headers: { authorization: `Bearer ${member.token}` } });
+}
+
 export async function uploadPhoto(backend, member, fields = {}, bytes) {
   const body = await createUploadBody({ title: 'Orion', ...fields }, bytes);
-  return backend.sendRequest('POST', '/photos', { member, body });
+  return sendUpload(backend, member, { method: 'POST', url: '/photos', body });
 }
 
 export async function uploadJournalPhoto(backend, member, entryId) {
-  return backend.sendRequest('PUT', `/journal/${entryId}/image`, {
-    member,
-    body: await createUploadBody(),
-  });
+  const body = await createUploadBody();
+  return sendUpload(backend, member, { method: 'PUT', url: `/journal/${entryId}/image`, body });
 }
 
 /** Runs the queued deletions first. An image has two files. */

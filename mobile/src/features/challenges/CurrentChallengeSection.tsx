@@ -48,7 +48,7 @@ export function CurrentChallengeSection(): ReactElement {
           skeleton={<Skeleton cardCount={1} cardHeight={170} />}
           icon="trophy-outline"
           title="One goal in the sky each month"
-          emptyMessage="This month’s is not set yet"
+          emptyMessage="None is set for this month yet"
           onPress={openChallenges}
         />
       )}

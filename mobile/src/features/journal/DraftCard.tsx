@@ -9,7 +9,7 @@ import { JournalCard } from './JournalCard';
 type Props = { draft: JournalDraft; onPress: () => void };
 
 export function DraftCard({ draft, onPress }: Props): ReactElement {
-  const isSending = useDraftLockStore((locks) => locks[draft.id] === 'sync');
+  const isSending = useDraftLockStore(({ sendingIds }) => sendingIds.includes(draft.id));
   const subject = draft.photo?.origin === 'draft' ? 'Draft and photo' : 'Draft';
 
   return (

@@ -1,12 +1,22 @@
 import { create } from 'zustand';
 
-type LockHolder = 'editor' | 'sync';
+type DraftLocks = { editingIds: string[]; sendingIds: string[] };
 
-/** Who is using each draft, by id. Sending a draft deletes the file that an open editor shows. */
-export const useDraftLockStore = create<Record<string, LockHolder | undefined>>(() => ({}));
+/**
+ * A draft is not sent in the background while it is edited, nor opened while it is sent: sending
+ * removes the draft, and the file that the editor shows.
+ */
+export const useDraftLockStore = create<DraftLocks>(() => ({ editingIds: [], sendingIds: [] }));
+
+export function isDraftLocked(draftId: string): boolean {
+  return Object.values(useDraftLockStore.getState()).some((ids) => ids.includes(draftId));
+}
 
 /** Returns a function that releases the lock. */
-export function lockDraft(draftId: string, holder: LockHolder): () => void {
-  useDraftLockStore.setState({ [draftId]: holder });
-  return () => useDraftLockStore.setState({ [draftId]: undefined });
+export function lockDraft(draftId: string, lockName: keyof DraftLocks): () => void {
+  useDraftLockStore.setState((locks) => ({ [lockName]: [...locks[lockName], draftId] }));
+  return () =>
+    useDraftLockStore.setState((locks) => ({
+      [lockName]: locks[lockName].filter((id) => id !== draftId),
+    }));
 }

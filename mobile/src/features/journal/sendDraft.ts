@@ -8,6 +8,7 @@ import { uploadImage } from '@/services/uploadImage';
 import { type JournalDraft, replaceDraft } from '@/state/journalDraftStore';
 import { useSessionStore } from '@/state/sessionStore';
 
+import { lockDraft } from './draftLockStore';
 import { JOURNAL_QUERY_KEY } from './journalQueries';
 
 /** A deferred draft is sent again later; a refused one only after the member has saved it again. */
@@ -34,8 +35,7 @@ async function putEntry({ id, details, photo }: JournalDraft, files: FileAdapter
   }
 }
 
-/** Sends a stored draft, and removes it from the device once the server has all of it. */
-export async function sendDraft(draft: JournalDraft, files: FileAdapter): Promise<DraftOutcome> {
+async function sendLockedDraft(draft: JournalDraft, files: FileAdapter): Promise<DraftOutcome> {
   if (!isOwnerSignedIn(draft)) return SIGNED_OUT_OUTCOME;
   try {
     await putEntry(draft, files);
@@ -52,4 +52,10 @@ export async function sendDraft(draft: JournalDraft, files: FileAdapter): Promis
   await queryClient.invalidateQueries({ queryKey: JOURNAL_QUERY_KEY });
   await replaceDraft(draft.id, null, files);
   return { status: 'saved' };
+}
+
+/** Sends a stored draft, and removes it from the device once the server has all of it. */
+export function sendDraft(draft: JournalDraft, files: FileAdapter): Promise<DraftOutcome> {
+  const releaseLock = lockDraft(draft.id, 'sendingIds');
+  return sendLockedDraft(draft, files).finally(releaseLock);
 }

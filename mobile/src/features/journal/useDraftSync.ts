@@ -11,7 +11,7 @@ import { useMember } from '@/state/sessionStore';
 import { showToast } from '@/state/toastStore';
 import { formatCount } from '@/utils/formatCount';
 
-import { lockDraft, useDraftLockStore } from './draftLockStore';
+import { isDraftLocked } from './draftLockStore';
 import { sendDraft } from './sendDraft';
 import { useOwnDrafts } from './useOwnDrafts';
 
@@ -22,10 +22,9 @@ async function sendWaitingDrafts(memberId: string, files: FileAdapter): Promise<
   for (const { id: draftId } of listDrafts(memberId)) {
     // A draft can be edited, discarded or sent while the ones before it are in transit.
     const draft = listDrafts(memberId).find(({ id }) => id === draftId);
-    if (draft?.refusalMessage !== null || useDraftLockStore.getState()[draftId]) continue;
+    if (draft?.refusalMessage !== null || isDraftLocked(draftId)) continue;
 
-    const releaseLock = lockDraft(draftId, 'sync');
-    const { status } = await sendDraft(draft, files).finally(releaseLock);
+    const { status } = await sendDraft(draft, files);
     if (status === 'saved') savedCount += 1;
   }
   if (savedCount > 0) showToast(`${formatCount(savedCount, 'draft')} saved to your journal`);

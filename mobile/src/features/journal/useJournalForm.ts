@@ -39,7 +39,7 @@ export function useJournalForm(
   const navigation = useNavigation();
   const { files } = useDevice();
 
-  useEffect(() => lockDraft(entryId, 'editor'), [entryId]);
+  useEffect(() => lockDraft(entryId, 'editingIds'), [entryId]);
 
   return useForm({
     initialValues,

@@ -5,18 +5,17 @@ import {
   challengeInputSchema,
 } from '@atiya/core/schemas/challenge';
 import { getCalendarMonth } from '@atiya/core/time/calendarMonth';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/components/form/useForm';
-import { CHALLENGE_QUERY_KEYS } from '@/features/challenges/challengeQueries';
+import { useAdminEditor } from '@/components/form/useAdminEditor';
 import { MonthField } from '@/features/challenges/MonthField';
-import { useEditorMutations } from '@/hooks/useEditorMutations';
-import { showToast } from '@/state/toastStore';
+import { ImageUploadField } from '@/features/images/ImageUploadField';
+import { useImageUpload } from '@/features/images/useImageUpload';
 
 type Props = StaticScreenProps<{ challenge: Challenge } | undefined>;
 
@@ -28,20 +27,13 @@ function createEmptyChallenge(): ChallengeInput {
 
 export function ChallengeEditorScreen({ route }: Props): ReactElement {
   const challenge = route.params?.challenge;
-  const navigation = useNavigation();
-  const { saveMutation, deleteMutation } = useEditorMutations<ChallengeInput>(
-    '/admin/challenges',
-    challenge?.id,
-    CHALLENGE_QUERY_KEYS,
-  );
-  const form = useForm({
+  const upload = useImageUpload();
+  const { form, deleteMutation } = useAdminEditor({
+    resource: 'challenges',
+    itemName: 'challenge',
+    savedItemId: challenge?.id,
     initialValues: challenge ?? createEmptyChallenge(),
     schema: challengeInputSchema,
-    onSubmit: saveMutation.submit,
-    onSuccess() {
-      showToast('The challenge was saved');
-      if (navigation.isFocused()) navigation.goBack();
-    },
   });
 
   return (
@@ -50,6 +42,7 @@ export function ChallengeEditorScreen({ route }: Props): ReactElement {
       title={challenge ? 'Edit challenge' : 'New challenge'}
       form={form}
       submitLabel="Save challenge"
+      isSubmitDisabled={upload.isPending}
     >
       <TextField
         name="goal"
@@ -60,6 +53,11 @@ export function ChallengeEditorScreen({ route }: Props): ReactElement {
       <TextField name="description" label="Tips (optional)" multiline />
       <MonthField />
       <DateTimeField name="deadline" label="Deadline" zone="society" hint="In IST" />
+      <ImageUploadField
+        upload={upload}
+        isOptional
+        captionFields={[{ name: 'imageCredit', label: 'Image credit' }]}
+      />
       {challenge && (
         <DeleteButton
           itemName="challenge"

@@ -1,0 +1,180 @@
+import { mockPickedImage } from '../support/mockImagePicker';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { countDrafts, discardDrafts } from '@/state/journalDraftStore';
+import { setSession } from '@/state/sessionStore';
+
+import { createFakeDevice } from '../../../dev/preview/createFakeDevice';
+import {
+  advanceTime,
+  apiMock,
+  renderApp,
+  setNetworkConnected,
+  TEST_MEMBER,
+  TEST_TIME,
+} from '../support/renderApp';
+
+const ENTRY_URL = /^\/journal\/[^/]+$/;
+const IMAGE_URL = /\/image$/;
+const PREFILL = { target: 'Saturn', observedAt: TEST_TIME, locationName: 'Ukhrul' };
+
+let files;
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(50);
+}
+
+async function fillNewEntry() {
+  await renderApp('Journal', { member: TEST_MEMBER, adapters: { files } });
+  await pressControl('New entry');
+  fireEvent.changeText(screen.getByLabelText('Target'), 'Saturn');
+  await pressControl('4', 'radio');
+  await pressControl('Choose a photo');
+}
+
+async function saveDraftOffline() {
+  await fillNewEntry();
+  await setNetworkConnected(false);
+  await pressControl('Save entry');
+}
+
+async function restoreNetwork() {
+  await setNetworkConnected(true);
+  await advanceTime(50);
+}
+
+async function startSession(member) {
+  await act(async () => setSession({ token: 'second-token', member }));
+  await advanceTime(50);
+}
+
+function listPutUrls(urlPattern) {
+  return apiMock.history.put.map(({ url }) => url).filter((url) => urlPattern.test(url));
+}
+
+beforeEach(() => {
+  files = {
+    ...createFakeDevice().adapters.files,
+    persistFile: async () => 'draft.jpg',
+    deleteFile: jest.fn(),
+  };
+  mockPickedImage();
+  apiMock.onGet('/journal').reply(200, { items: [], nextCursor: null });
+  apiMock.onPut(ENTRY_URL).reply(200, { imageUrl: null });
+  apiMock.onPut(IMAGE_URL).reply(204);
+});
+
+it('saves the prefilled target, time and site', async () => {
+  await renderApp('JournalEditor', { member: TEST_MEMBER, params: { prefill: PREFILL } });
+  await pressControl('4', 'radio');
+
+  await pressControl('Save entry');
+
+  expect(apiMock.history.put.map(({ data }) => JSON.parse(data))).toEqual([
+    { ...PREFILL, seeing: 4, notes: '' },
+  ]);
+});
+
+it.each([
+  ['a guest', undefined],
+  ['an unverified member', { ...TEST_MEMBER, emailVerified: false }],
+])('shows the locked screen to %s in place of the editor', async (_, member) => {
+  await renderApp('JournalEditor', { member, params: { prefill: PREFILL } });
+
+  expect(screen.getByText('For verified members')).toBeOnTheScreen();
+});
+
+it('keeps the typed text through a 401', async () => {
+  await fillNewEntry();
+  await setNetworkConnected(false);
+  await advanceTime(31_000);
+  apiMock.onGet('/journal').reply(401);
+  await restoreNetwork();
+  expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+  apiMock.onGet('/journal').reply(200, { items: [], nextCursor: null });
+
+  await startSession(TEST_MEMBER);
+
+  expect(screen.getByLabelText('Target', { includeHiddenElements: true })).toHaveDisplayValue(
+    'Saturn',
+  );
+});
+
+it('sends a draft and its photo once when the network returns, then deletes the file', async () => {
+  await saveDraftOffline();
+
+  await restoreNetwork();
+  await advanceTime(120_000);
+
+  expect([listPutUrls(ENTRY_URL).length, listPutUrls(IMAGE_URL).length]).toEqual([1, 1]);
+  expect(files.deleteFile.mock.calls).toEqual([['draft.jpg']]);
+  expect(countDrafts(TEST_MEMBER.id)).toBe(0);
+});
+
+it('retries under the same id when the upload of the photo times out', async () => {
+  apiMock.onPut(IMAGE_URL).timeout();
+  await fillNewEntry();
+  await pressControl('Save entry');
+  apiMock.onPut(IMAGE_URL).reply(204);
+
+  await advanceTime(60_000);
+
+  const [firstUrl, ...retryUrls] = listPutUrls(ENTRY_URL);
+  expect(new Set(retryUrls)).toEqual(new Set([firstUrl]));
+  expect(countDrafts(TEST_MEMBER.id)).toBe(0);
+});
+
+it('keeps a draft through an expired session and sends it after the next sign-in', async () => {
+  await saveDraftOffline();
+  apiMock.onPut(ENTRY_URL).reply(401);
+  await restoreNetwork();
+  expect(countDrafts(TEST_MEMBER.id)).toBe(1);
+  apiMock.onPut(ENTRY_URL).reply(200, { imageUrl: null });
+
+  await startSession(TEST_MEMBER);
+
+  expect(listPutUrls(IMAGE_URL)).toHaveLength(1);
+});
+
+it('neither shows nor sends a draft while another member is signed in', async () => {
+  await saveDraftOffline();
+
+  await startSession({ ...TEST_MEMBER, id: '00000000-0000-4000-8000-000000000002' });
+  await restoreNetwork();
+
+  expect(screen.queryByText('Saturn')).not.toBeOnTheScreen();
+  expect(apiMock.history.put).toHaveLength(0);
+  expect(countDrafts(TEST_MEMBER.id)).toBe(1);
+});
+
+it('does not send a draft that is open in the editor', async () => {
+  await saveDraftOffline();
+  await pressControl(/Saturn/);
+
+  await restoreNetwork();
+
+  expect(screen.getByText('Edit draft')).toBeOnTheScreen();
+  expect(apiMock.history.put).toHaveLength(0);
+});
+
+it('shows why the server refused a draft, and does not send it again', async () => {
+  await saveDraftOffline();
+  apiMock.onPut(ENTRY_URL).reply(429, { code: 'DAILY_LIMIT', message: 'Too many entries' });
+
+  await restoreNetwork();
+  await advanceTime(120_000);
+
+  expect(screen.getByText(/Not saved: Too many entries/)).toBeOnTheScreen();
+  expect(apiMock.history.put).toHaveLength(1);
+});
+
+it("deletes a draft's photo when the member's drafts are discarded", async () => {
+  await saveDraftOffline();
+
+  await act(() => discardDrafts(TEST_MEMBER.id, files));
+
+  expect(files.deleteFile).toHaveBeenCalledWith('draft.jpg');
+  expect(screen.getByText('No journal entries yet')).toBeOnTheScreen();
+});
