@@ -39,7 +39,7 @@ describe('Sky Calendar', () => {
     await renderCalendar('2027-01-01T06:30:00Z');
 
     expect(screen.getByLabelText('Add to calendar: Quadrantids meteor shower')).toBeOnTheScreen();
-    expect(screen.getByText(/^Look from 0\d:\d\d on Monday 4 January/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Look from 0\d:\d\d on Mon 4 Jan/)).toBeOnTheScreen();
     expect(screen.getByText('Could not load the entries from the society.')).toBeOnTheScreen();
   });
 

@@ -17,7 +17,7 @@ type Props = { eyebrow: string; entry: SkyCalendarEntry; zone: DisplayZone };
 export function HighlightCard({ eyebrow, entry, zone }: Props): ReactElement {
   const { startsAt } = getObservingSpan(entry);
   const time = formatInstant(startsAt, 'time', zone);
-  const date = formatInstant(startsAt, 'longWeekdayDate', zone);
+  const date = formatInstant(startsAt, 'weekdayDate', zone);
 
   return (
     <Card isEmphasized style={styles.card}>
