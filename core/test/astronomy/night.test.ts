@@ -4,8 +4,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { computeDarknessWindow, findTonightDate } from '../../src/astronomy/darkness';
 import { computeMonthOfNights } from '../../src/astronomy/monthOfNights';
 import { computeNight, computeTonight } from '../../src/astronomy/night';
-import { getDurationMs, getSpanFraction, getTimeAtFraction } from '../../src/astronomy/timeSpan';
-import { getLightLevel, listTwilightBands } from '../../src/astronomy/twilight';
+import { getDurationMs, intersectSpans } from '../../src/astronomy/timeSpan';
+import { getLightLevel } from '../../src/astronomy/twilight';
 import { IMPHAL } from '../../src/geography/coordinates';
 import { readReferenceTable } from '../support/readReferenceTable';
 import {
@@ -63,12 +63,11 @@ describe('computeNight', () => {
     expect(getDurationMs(night.timeline)).toBe(PERIOD_DURATION_MS);
   });
 
-  it('has one 24-hour band of daylight when the Sun never sets', () => {
-    const bands = listTwilightBands(computeNight(KIRUNA, '2027-06-21'));
+  it('has a 24-hour timeline of daylight when the Sun never sets', () => {
+    const night = computeNight(KIRUNA, '2027-06-21');
 
-    expect(bands.map((band) => [band.level, getDurationMs(band)])).toEqual([
-      ['day', PERIOD_DURATION_MS],
-    ]);
+    expect(getDurationMs(night.timeline)).toBe(PERIOD_DURATION_MS);
+    expect(getLightLevel(night, new Date(night.frame.midnightMs))).toBe('day');
   });
 
   it('does not depend on the time zone of the device', () => {
@@ -109,7 +108,7 @@ describe('computeNight', () => {
     expect(() => computeNight(IMPHAL, date)).toThrow(RangeError);
   });
 
-  it('partitions the timeline into consistent twilight bands at any site and time', () => {
+  it('nests each darker span inside the lighter one at any site and time', () => {
     const times = fc.date({ min: new Date('2027'), max: new Date('2030'), noInvalidDate: true });
 
     fc.assert(
@@ -119,13 +118,12 @@ describe('computeNight', () => {
         times,
         (latitudeDegrees, longitudeDegrees, time) => {
           const night = computeTonight({ latitudeDegrees, longitudeDegrees }, time);
-          const bands = listTwilightBands(night);
 
-          const starts = bands.map((band) => getSpanFraction(night.timeline, band.startsAt));
-          const ends = bands.map((band) => getSpanFraction(night.timeline, band.endsAt));
-          expect([...starts, 1]).toEqual([0, ...ends]);
-          for (const band of bands)
-            expect(getLightLevel(night, getTimeAtFraction(band, 0.5))).toBe(band.level);
+          const { timeline, sunDown, civilDarkness, darkness, fullDarkness } = night;
+          expect(intersectSpans(sunDown, timeline)).toEqual(sunDown);
+          expect(intersectSpans(civilDarkness, sunDown)).toEqual(civilDarkness);
+          expect(intersectSpans(darkness, civilDarkness)).toEqual(darkness);
+          expect(intersectSpans(fullDarkness, darkness)).toEqual(fullDarkness);
         },
       ),
       { seed: 1, numRuns: 300 },

@@ -9,9 +9,10 @@ import { advanceTime, renderApp, setAppState, setNetworkConnected } from '../sup
 jest.mock('@/components/layout/ScreenHeading', () => ({
   ScreenHeading: jest.fn(jest.requireActual('@/components/layout/ScreenHeading').ScreenHeading),
 }));
-jest.mock('@/features/iss/IssSection', () => ({
-  IssSection: jest.fn(jest.requireActual('@/features/iss/IssSection').IssSection),
-}));
+jest.mock('@/features/iss/IssSection', () => {
+  const actualModule = jest.requireActual('@/features/iss/IssSection');
+  return { IssSection: jest.fn(() => <actualModule.IssSection />) };
+});
 
 const STOCKHOLM = { latitudeDegrees: 59.33, longitudeDegrees: 18.07 };
 const KIRUNA = { latitudeDegrees: 67.86, longitudeDegrees: 20.23 };
@@ -190,10 +191,14 @@ describe('timers', () => {
     ['in the background', () => setAppState('background')],
   ])('runs none %s', async (_, hideSkyTab) => {
     await renderApp('Sky');
+    expect(screen.getByText('First quarter')).toBeOnTheScreen();
 
     await hideSkyTab();
+    await advanceTime(1000);
     // Past the queries' single stale timeout, and before the clock's next minute.
     await advanceTime(45_000);
+    // getTimerCount also counts queued microtasks.
+    jest.runAllTicks();
 
     expect(jest.getTimerCount()).toBe(0);
   });
