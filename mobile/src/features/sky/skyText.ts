@@ -95,18 +95,18 @@ export function summarizeNight(night: Night, zone: DisplayZone): string {
   if (!sunDown) return 'The Sun does not set';
   if (!darkness) return 'Twilight all night, no darkness';
 
-  const formatClockTime = (time: Date): string => formatInstant(time, 'time', zone);
+  const formatSiteTime = (time: Date): string => formatInstant(time, 'time', zone);
   const darknessStart =
     darkness.startsAt > night.timeline.startsAt
-      ? `from ${formatClockTime(darkness.startsAt)}`
+      ? `from ${formatSiteTime(darkness.startsAt)}`
       : 'all day';
   const moonless = findLongestSpan(moonlessSpans);
   if (!moonless) return `Dark ${darknessStart}, Moon up all night`;
   if (moonless.startsAt > darkness.startsAt) {
-    return `Darkest after moonset at ${formatClockTime(moonless.startsAt)}`;
+    return `Darkest after moonset at ${formatSiteTime(moonless.startsAt)}`;
   }
   if (moonless.endsAt < darkness.endsAt) {
-    return `Dark ${darknessStart}, no Moon until ${formatClockTime(moonless.endsAt)}`;
+    return `Dark ${darknessStart}, no Moon until ${formatSiteTime(moonless.endsAt)}`;
   }
   return `No Moon, dark ${darknessStart}`;
 }
