@@ -13,7 +13,9 @@ type Props = { icon: IconName; title: string; subtitle?: string; action?: Labell
 export function EventFactRow({ icon, title, subtitle, action }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} />
+      <View style={styles.icon}>
+        <IconTile icon={icon} />
+      </View>
       <View style={styles.content}>
         <View accessible style={styles.text}>
           <AppText variant="label">{title}</AppText>
@@ -26,7 +28,8 @@ export function EventFactRow({ icon, title, subtitle, action }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, paddingVertical: 12 },
+  row: { flexDirection: 'row', gap: spacing.medium, paddingVertical: spacing.medium },
+  icon: { paddingVertical: 3 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

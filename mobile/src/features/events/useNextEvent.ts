@@ -1,12 +1,13 @@
-import { isEventActive } from '@atiya/core/rules/eventGroup';
+import { getEventGroup, isEventActive } from '@atiya/core/rules/eventGroup';
 import type { SocietyEvent } from '@atiya/core/schemas/event';
 
 import { useNow } from '@/hooks/useNow';
 
 import { useCurrentEvents } from './eventQueries';
 
-/** Returns the earliest event that is neither past nor cancelled, once the events have loaded. */
+/** Returns the next event to start, or else an ongoing one. Cancelled events are skipped. */
 export function useNextEvent(): SocietyEvent | undefined {
   const now = useNow();
-  return useCurrentEvents().data?.find((event) => isEventActive(event, now));
+  const events = (useCurrentEvents().data ?? []).filter((event) => isEventActive(event, now));
+  return events.find((event) => getEventGroup(event, now) === 'upcoming') ?? events[0];
 }

@@ -38,8 +38,8 @@ export function EventCancellationScreen({ route }: Props): ReactElement {
       <TextField
         name="reason"
         label="Reason"
-        placeholder="Heavy cloud is forecast all night."
-        hint={recipients && `Shown in the app, and emailed to ${recipients} registered or waiting`}
+        placeholder="For example, the forecast or the road"
+        hint={recipients && `Shown in the app, and emailed to ${recipients}`}
         multiline
       />
       <Notice

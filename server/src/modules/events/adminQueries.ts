@@ -64,6 +64,7 @@ export function listAdminEvents(
   now: Date,
 ): Promise<Page<AdminEvent>> {
   const isPast = period === 'past';
+  const timeColumn = isPast ? 'endsAt' : 'startsAt';
   const events = database
     .selectFrom('events')
     .selectAll()
@@ -71,9 +72,9 @@ export function listAdminEvents(
   return selectPage(events, {
     cursor,
     direction: isPast ? 'desc' : 'asc',
-    timeColumn: 'endsAt',
+    timeColumn,
     idColumn: 'id',
-    getTime: (event) => event.endsAt,
+    getTime: (event) => event[timeColumn],
   });
 }
 

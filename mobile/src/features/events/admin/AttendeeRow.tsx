@@ -20,7 +20,7 @@ export function AttendeeRow({ attendee }: Props): ReactElement {
 
   if (attendee.status === 'waiting') {
     const badge = <Badge label={`Waiting · ${waitingPosition}`} tone="accent" />;
-    return <ListRow title={name} subtitle={subtitle} trailing={badge} />;
+    return <ListRow title={name} subtitle={email} trailing={badge} />;
   }
 
   const checkMark = isCheckedIn ? (

@@ -48,14 +48,14 @@ export function WorkshopMotif(): ReactElement {
       <G stroke={colors.accentText} strokeWidth={1.4} fill={eventArtColors.farSilhouette}>
         <Path d="M195 134 170 192M195 134 220 192M195 134V195M181 167H209" fill="none" />
         <G transform="translate(195 120) rotate(-28)">
-          <Path d="M66 0H110" strokeDasharray="2 5" strokeOpacity={0.6} />
+          <Path d="M66 0H88" strokeDasharray="2 5" strokeOpacity={0.6} />
           <Path d="M-42-4H-51V-15H-58V4H-42ZM-28-17H-6V-12H-28ZM-17-12V-9" />
           <Rect x={-42} y={-9} width={80} height={18} rx={2} />
           <Rect x={36} y={-12} width={24} height={24} rx={2} />
         </G>
         <Circle cx={195} cy={132} r={5} />
       </G>
-      <Path d="M303 54q1 8 9 9-8 1-9 9-1-8-9-9 8-1 9-9z" fill={colors.highlight} />
+      <Path d="M283 64q1 8 9 9-8 1-9 9-1-8-9-9 8-1 9-9z" fill={colors.highlight} />
     </>
   );
 }
