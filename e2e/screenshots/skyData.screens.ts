@@ -1,7 +1,7 @@
-import { insertAdmin } from '../../server/test/support/insertMember';
 import { REFERENCE_TLE } from '../../core/test/astronomy/iss/referenceOrbit';
 import { importForecast } from '../../server/src/modules/conditions/importForecast';
 import { importOrbit } from '../../server/src/modules/iss/importOrbit';
+import { insertAdmin } from '../../server/test/support/insertMember';
 import { loadScreenshotFixtures } from '../support/loadScreenshotFixtures';
 import { test } from '../support/test';
 

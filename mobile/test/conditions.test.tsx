@@ -26,7 +26,7 @@ function mockForecast(fetchedAt = '2027-01-14T14:10:00Z') {
 }
 
 async function setLocationFix(lastCoordinates) {
-  act(() => useSettingsStore.setState({ lastCoordinates }));
+  await act(async () => useSettingsStore.setState({ lastCoordinates }));
   await advanceTime(2000);
 }
 

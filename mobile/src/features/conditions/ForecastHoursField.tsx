@@ -14,8 +14,8 @@ import type { DraftHour, ForecastValues } from './forecastForm';
 type Props = { hours: DraftHour[] };
 
 const COLUMNS = [
-  { key: 'cloudPct', label: 'Cloud %', maxLength: 3, schema: cloudPctSchema },
-  { key: 'seeing', label: 'Seeing 1–5', maxLength: 1, schema: forecastSeeingSchema },
+  { key: 'cloudPct', label: 'Cloud %', schema: cloudPctSchema },
+  { key: 'seeing', label: 'Seeing 1–5', schema: forecastSeeingSchema },
 ] as const;
 
 /** Edits the form's `cells`. An empty cell shows the value that it repeats as its placeholder. */
@@ -61,7 +61,7 @@ export function ForecastHoursField({ hours }: Props): ReactElement {
               <AppText variant="label" style={styles.time}>
                 {clockTime}
               </AppText>
-              {cells.map(({ key, label, maxLength, text, placeholder, error, inputIndex }) => (
+              {cells.map(({ key, label, text, placeholder, error, inputIndex }) => (
                 <TextInput
                   key={key}
                   ref={(input) => {
@@ -75,8 +75,6 @@ export function ForecastHoursField({ hours }: Props): ReactElement {
                   inputMode="numeric"
                   returnKeyType="next"
                   submitBehavior="submit"
-                  maxLength={maxLength}
-                  selectTextOnFocus
                   keyboardAppearance="dark"
                   placeholderTextColor={colors.secondaryText}
                   selectionColor={colors.accent}

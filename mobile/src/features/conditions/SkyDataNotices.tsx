@@ -1,9 +1,9 @@
+import { findTonightDate } from '@atiya/core/astronomy/darkness';
 import {
   computeOrbitAgeDays,
   getOrbitExpiry,
   ORBIT_STALE_AGE_DAYS,
 } from '@atiya/core/astronomy/iss/orbitAge';
-import { findTonightDate } from '@atiya/core/astronomy/darkness';
 import { IMPHAL } from '@atiya/core/geography/coordinates';
 import {
   areConditionsStale,

@@ -30,6 +30,8 @@ export const IssMap = memo(function IssMap({ status }: Props): ReactElement {
       addMinutes(centerMs, TRACK_HALF_LENGTH_MINUTES),
     );
   }, [elements, trackIndex]);
+  // The track never passes 52°, so a view centred on the station would show an empty pole.
+  const center = { ...position, latitudeDegrees: position.latitudeDegrees / 2 };
 
   return (
     <View
@@ -39,7 +41,7 @@ export const IssMap = memo(function IssMap({ status }: Props): ReactElement {
       style={StyleSheet.absoluteFill}
     >
       <AdaptiveMap
-        region={{ center: position, ...REGION_SPAN }}
+        region={{ center, ...REGION_SPAN }}
         markers={[{ id: 'iss', label: 'ISS', coordinates: position, isSelected: true }]}
         tracks={tracks}
       />
