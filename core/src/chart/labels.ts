@@ -25,7 +25,10 @@ type ChartLabelRequest = LabelRequest<ChartLabelKind>;
 export type ChartLabel = PositionedLabel<ChartLabelKind>;
 
 const FIXED_OBJECT_PLACEMENTS = [...HORIZONTAL_PLACEMENTS, ...VERTICAL_PLACEMENTS];
-const BODY_PLACEMENTS = [...VERTICAL_PLACEMENTS, ...HORIZONTAL_PLACEMENTS];
+const DIAGONAL_PLACEMENTS = HORIZONTAL_PLACEMENTS.flatMap((placement) =>
+  VERTICAL_PLACEMENTS.map(({ y }) => ({ ...placement, y })),
+);
+const BODY_PLACEMENTS = [...VERTICAL_PLACEMENTS, ...HORIZONTAL_PLACEMENTS, ...DIAGONAL_PLACEMENTS];
 const CONSTELLATION_PLACEMENTS = [CENTERED, ...VERTICAL_PLACEMENTS];
 
 const CONSTELLATION_ANCHORS = (constellationRecords as [string, number, number, number][]).map(

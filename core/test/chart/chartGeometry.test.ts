@@ -86,6 +86,12 @@ describe('computeChartGeometry', () => {
     expect(listTexts(zoomedChart)).toEqual(['M37', 'Taurus']);
   });
 
+  it('labels neighbouring planets on the chart of a 320 pt screen', () => {
+    const { labels } = computeChartGeometry(night, time, createAllSkyViewport(296, 296));
+
+    expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(['Mars', 'Jupiter']));
+  });
+
   it('keeps labels inside the view and apart for any viewport and time', () => {
     const viewports = fc.record({
       width: fc.integer({ min: 280, max: 430 }),
