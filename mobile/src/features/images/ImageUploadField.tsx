@@ -38,7 +38,6 @@ export function ImageUploadField({
 
   return (
     <>
-      {' '}
       <FieldFrame
         name={FIELD_NAME}
         label={isOptional ? 'Image (optional)' : 'Image'}
