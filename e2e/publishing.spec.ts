@@ -47,8 +47,9 @@ test('an admin uploads a featured image, and Home shows it with its credit', asy
   await app.getButton('Save featured image').click();
 
   await expect(app.getText('14 Jan 2027 · On Home')).toBeVisible();
-  await app.open('Home');
+  await app.getButton('Back').click();
   const slideImage = app.getButton('NGC 300. Image: ESO · CC BY 4.0').locator('img').last();
+  await slideImage.scrollIntoViewIfNeeded();
   await expect.poll(() => slideImage.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 
@@ -61,7 +62,7 @@ test('a digest written ahead appears on its date', async ({ app, backend }) => {
   await app.getButton('Save digest').click();
   await expect(app.getText('15 Jan 2027 · Scheduled')).toBeVisible();
 
-  await app.open('Home');
+  await app.getButton('Back').click();
   await expect(app.getText(/notes on the night sky will appear here/)).toBeVisible();
 
   await app.open('Home', { now: '2027-01-14T18:31:00Z' });

@@ -25,7 +25,9 @@ test('home and reading', async ({ app, backend }) => {
   await app.open('Home', asGuest);
   await expect(app.getText('Featured')).toBeVisible();
   await app.saveScreenshot('home');
-  await app.getButton(/^Khongjomnubi/).click();
+  await app.getButton(/^The Omega Nebula/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('home-carousel-scrolled');
+  await app.getButton(/^The Omega Nebula/).click();
   await app.saveScreenshot('featured-image');
 
   for (const kind of ['laureate', 'story', 'manipur_scientist', 'learning']) {

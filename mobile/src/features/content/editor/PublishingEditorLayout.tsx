@@ -8,19 +8,24 @@ import type { PublishingEditor } from './usePublishingEditor';
 type Props<Values> = { editor: PublishingEditor<Values>; children: ReactNode };
 
 export function PublishingEditorLayout<Values>({ editor, children }: Props<Values>): ReactElement {
-  const { itemName, itemId, isNew, form, upload, deleteMutation } = editor;
+  const { itemName, savedItemId, form, upload, deleteMutation } = editor;
 
   return (
     <FormScreenLayout
       eyebrow="Admin"
-      title={`${isNew ? 'New' : 'Edit'} ${itemName}`}
+      title={`${savedItemId === undefined ? 'New' : 'Edit'} ${itemName}`}
       form={form}
       submitLabel={`Save ${itemName}`}
       isSubmitDisabled={upload.isPending}
     >
       {children}
-      {!isNew && (
-        <DeleteButton itemName={itemName} itemId={itemId} mutation={deleteMutation} form={form} />
+      {savedItemId !== undefined && (
+        <DeleteButton
+          itemName={itemName}
+          itemId={savedItemId}
+          mutation={deleteMutation}
+          form={form}
+        />
       )}
     </FormScreenLayout>
   );
