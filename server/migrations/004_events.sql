@@ -63,7 +63,7 @@ create policy events_update on events for update using ((select is_admin()));
 create policy events_delete on events for delete
   using ((select is_admin()) and registered_count + waiting_count = 0);
 
--- Members write through `create_registration` and `cancel_registration`, which take locks in order.
+-- Members write through `create_registrations` and `cancel_registration`, which take locks in order.
 alter table registrations enable row level security;
 grant select, update (checked_in_at) on registrations to atiya_app;
 

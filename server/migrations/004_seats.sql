@@ -1,6 +1,6 @@
 -- Seat allocation: the counters, promotion from the waiting list, registering and cancelling.
 --
--- Every writer locks in one order, which rules out deadlocks: the member, then events by id, then
+-- Every writer locks in one order, which rules out deadlocks: members, then events, each by id, then
 -- registrations. A registration's status changes only under the lock on its event.
 
 create function promote_waiting_members(event events) returns void language plpgsql as $$
@@ -122,31 +122,41 @@ begin
   ), 'NOT_FOUND');
 end $$;
 
-create function create_registration(target_event_id uuid, accepts_waiting boolean) returns text
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- Returns one outcome for each of `member_ids`, in order. Only the tables' owner has the rights for it.
+create function create_registrations(
+  target_event_id uuid, member_ids uuid[], accepts_waiting boolean, request_time timestamptz
+) returns setof text language plpgsql as $$
 declare
-  outcome text := get_registration_outcome(target_event_id, accepts_waiting);
+  requester_id uuid;
+  outcome text;
+  has_locks boolean := false;
 begin
-  -- A refusal takes no lock, so requests for a full event never queue behind each other.
-  if outcome not in ('registered', 'waiting') then
-    return outcome;
-  end if;
+  perform set_config('atiya.request_time', request_time::text, true);
+  foreach requester_id in array member_ids loop
+    perform set_config('atiya.member_id', requester_id::text, true);
+    outcome := get_registration_outcome(target_event_id, accepts_waiting);
 
-  -- The lock makes a concurrent suspension or deletion either precede the test or see the new row.
-  perform from members where id = get_current_member_id() for share;
-  if not is_verified_member() then
-    raise insufficient_privilege using message = 'create_registration requires a verified member';
-  end if;
+    -- A refusal takes no lock, so requests for a full event never queue behind each other.
+    if outcome in ('registered', 'waiting') and not has_locks then
+      -- A concurrent suspension or deletion either precedes the access test or sees the new row.
+      perform from members where id = any (member_ids) order by id for share;
+      perform from events where id = target_event_id for no key update;
+      has_locks := true;
+      outcome := get_registration_outcome(target_event_id, accepts_waiting);
+    end if;
 
-  perform from events where id = target_event_id for no key update;
-  outcome := get_registration_outcome(target_event_id, accepts_waiting);
-  if outcome in ('registered', 'waiting') then
-    -- The conflict is a member who was still waiting when the event started.
-    insert into registrations (event_id, member_id, status)
-    values (target_event_id, get_current_member_id(), outcome)
-    on conflict (event_id, member_id) where status <> 'cancelled' do update set status = outcome;
-  end if;
-  return outcome;
+    if outcome not in ('registered', 'waiting') then
+      return next outcome;
+    elsif not is_verified_member() then
+      return next 'FORBIDDEN';
+    else
+      -- The conflict is a member who was still waiting when the event started.
+      insert into registrations (event_id, member_id, status)
+      values (target_event_id, requester_id, outcome)
+      on conflict (event_id, member_id) where status <> 'cancelled' do update set status = outcome;
+      return next outcome;
+    end if;
+  end loop;
 end $$;
 
 -- Returns 'cancelled', also when there was nothing to cancel, or the code of a refusal.

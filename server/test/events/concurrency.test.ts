@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
+import { RegistrationBatcher } from '../../src/modules/registrations/RegistrationBatcher';
 import { createEventRequests, getIds } from '../support/eventRequests';
 import { insertEvent, insertRegistration } from '../support/insertEvent';
 import { insertMember } from '../support/insertMember';
@@ -36,6 +37,34 @@ it.each([
     expect(await requests.listMemberIds(event, 'registered')).toHaveLength(capacity);
   },
 );
+
+it('tells exactly the seated members so when the batches of several servers race', async () => {
+  const event = await insertEvent(database, { capacity: 10 });
+  const members = await insertMembers(40);
+  const batchers = Array.from(
+    { length: 8 },
+    () => new RegistrationBatcher(database, backend.clock),
+  );
+
+  const outcomes = await Promise.all(
+    members.map(({ id }, index) => batchers[index % 8].createRegistration(event.id, id, false)),
+  );
+
+  const seatedIds = getIds(members.filter((_, index) => outcomes[index] === 'registered'));
+  expect(seatedIds).toHaveLength(10);
+  expect((await requests.listMemberIds(event, 'registered')).sort()).toEqual(seatedIds.sort());
+});
+
+it('starts a new batch after one fails to get a connection', async () => {
+  const event = await insertEvent(database);
+  const member = await insertMember(database);
+  const batcher = new RegistrationBatcher(database, backend.clock);
+  vi.spyOn(backend.pool, 'connect').mockRejectedValueOnce(new Error('Connection refused'));
+
+  await expect(batcher.createRegistration(event.id, member.id, false)).rejects.toThrow('refused');
+
+  expect(await batcher.createRegistration(event.id, member.id, false)).toBe('registered');
+});
 
 it('gives one seat to concurrent requests from one member', async () => {
   const event = await insertEvent(database);

@@ -1,58 +1,16 @@
-import type { ActiveRegistrationStatus, OwnRegistration } from '@atiya/core/schemas/registration';
+import type { OwnRegistration } from '@atiya/core/schemas/registration';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { callRestrictedFunction } from '../../database/restrictedFunctionCall';
-import { createNotFoundError, HttpError } from '../../http/HttpError';
-
-const CONFLICT_MESSAGES = {
-  ALREADY_REGISTERED: 'You already have a seat at this event',
-  ALREADY_WAITING: 'You are already on the waiting list',
-  EVENT_CANCELLED: 'This event is cancelled',
-  EVENT_ENDED: 'This event has ended',
-  EVENT_FULL: 'This event is full',
-  REGISTRATION_CLOSED: 'Registration is closed',
-  WAITING_LIST_ENDED: 'The waiting list ended when the event started',
-};
-
-type RefusalCode = keyof typeof CONFLICT_MESSAGES | 'NOT_FOUND';
-
-export type RegistrationRequest = {
-  eventId: string;
-  memberId: string;
-  now: Date;
-  /** True for a request to join or leave the waiting list. */
-  isForWaitingList: boolean;
-};
-
-function createRefusalError(code: RefusalCode): HttpError {
-  if (code === 'NOT_FOUND') return createNotFoundError();
-  return new HttpError(409, code, CONFLICT_MESSAGES[code]);
-}
-
-/** A request for the waiting list takes a seat instead when one is free. */
-export async function createRegistration(
-  database: Database,
-  { eventId, isForWaitingList, ...context }: RegistrationRequest,
-): Promise<ActiveRegistrationStatus> {
-  const outcome = await callRestrictedFunction<ActiveRegistrationStatus | RefusalCode>(
-    database,
-    context,
-    sql`create_registration(${eventId}, ${isForWaitingList})`,
-  );
-  if (outcome !== 'registered' && outcome !== 'waiting') throw createRefusalError(outcome);
-  return outcome;
-}
+import { createRefusalError, type RefusalCode } from './outcomes';
 
 export async function cancelRegistration(
-  database: Database,
-  { eventId, isForWaitingList, ...context }: RegistrationRequest,
+  transaction: Database,
+  eventId: string,
+  isWaitingOnly: boolean,
 ): Promise<void> {
-  const outcome = await callRestrictedFunction<'cancelled' | RefusalCode>(
-    database,
-    context,
-    sql`cancel_registration(${eventId}, ${isForWaitingList})`,
-  );
+  const call = sql<'cancelled' | RefusalCode>`cancel_registration(${eventId}, ${isWaitingOnly})`;
+  const { outcome } = await transaction.selectNoFrom(call.as('outcome')).executeTakeFirstOrThrow();
   if (outcome !== 'cancelled') throw createRefusalError(outcome);
 }
 

@@ -1,15 +1,11 @@
 import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { ownRegistrationSchema, registrationResultSchema } from '@atiya/core/schemas/registration';
-import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { requireMember } from '../../plugins/authentication';
-import {
-  cancelRegistration,
-  createRegistration,
-  listOwnRegistrations,
-  type RegistrationRequest,
-} from './queries';
+import { createRefusalError } from './outcomes';
+import { cancelRegistration, listOwnRegistrations } from './queries';
+import { RegistrationBatcher } from './RegistrationBatcher';
 
 const RESOURCES = [
   { url: '/events/:id/registration', isForWaitingList: false },
@@ -17,16 +13,9 @@ const RESOURCES = [
 ];
 
 export const registrationRoutes: FastifyPluginAsyncZod = async (server) => {
-  for (const { url, isForWaitingList } of RESOURCES) {
-    function readRequest(request: FastifyRequest<{ Params: { id: string } }>): RegistrationRequest {
-      return {
-        eventId: request.params.id,
-        memberId: requireMember(request).id,
-        now: server.clock.getNow(),
-        isForWaitingList,
-      };
-    }
+  const batcher = new RegistrationBatcher(server.privilegedDatabase, server.clock);
 
+  for (const { url, isForWaitingList } of RESOURCES) {
     server.post(
       url,
       {
@@ -34,8 +23,14 @@ export const registrationRoutes: FastifyPluginAsyncZod = async (server) => {
         schema: { params: idParametersSchema, response: { 201: registrationResultSchema } },
       },
       async (request, reply) => {
-        const status = await createRegistration(server.privilegedDatabase, readRequest(request));
-        return reply.code(201).send({ status });
+        const memberId = requireMember(request).id;
+        const outcome = await batcher.createRegistration(
+          request.params.id,
+          memberId,
+          isForWaitingList,
+        );
+        if (outcome !== 'registered' && outcome !== 'waiting') throw createRefusalError(outcome);
+        return reply.code(201).send({ status: outcome });
       },
     );
 
@@ -43,7 +38,9 @@ export const registrationRoutes: FastifyPluginAsyncZod = async (server) => {
       url,
       { config: { access: 'verified' }, schema: { params: idParametersSchema } },
       async (request, reply) => {
-        await cancelRegistration(server.privilegedDatabase, readRequest(request));
+        await request.runTransaction((transaction) =>
+          cancelRegistration(transaction, request.params.id, isForWaitingList),
+        );
         return reply.code(204).send();
       },
     );
