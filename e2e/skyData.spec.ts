@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { REFERENCE_TLE } from '../core/test/astronomy/iss/referenceOrbit';
+import { REFERENCE_TLE } from '../core/test/astronomy/iss/referenceTle';
 import { insertAdmin } from '../server/test/support/insertMember';
 import { test } from './support/test';
 

@@ -1,4 +1,4 @@
-import { REFERENCE_TLE } from '../../core/test/astronomy/iss/referenceOrbit';
+import { REFERENCE_TLE } from '../../core/test/astronomy/iss/referenceTle';
 import { importForecast } from '../../server/src/modules/conditions/importForecast';
 import { importOrbit } from '../../server/src/modules/iss/importOrbit';
 import { insertAdmin } from '../../server/test/support/insertMember';

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { persistenceOptions, queryClient } from '@/services/queryClient';
 import { useSettingsStore } from '@/state/settingsStore';
 
 import {
@@ -28,6 +29,10 @@ function mockForecast(fetchedAt = '2027-01-14T14:10:00Z') {
 async function setLocationFix(lastCoordinates) {
   await act(async () => useSettingsStore.setState({ lastCoordinates }));
   await advanceTime(2000);
+}
+
+function serializePersistedQueries() {
+  return JSON.stringify(dehydrate(queryClient, persistenceOptions.dehydrateOptions));
 }
 
 describe('the Conditions card', () => {
@@ -94,11 +99,11 @@ describe('the Conditions card', () => {
     mockForecast();
     await renderApp('Sky');
     await setLocationFix(MOIRANG);
-    expect(await AsyncStorage.getItem('atiya.queries')).toContain('93.78');
+    expect(serializePersistedQueries()).toContain('93.78');
 
     await setLocationFix(nextFix);
 
-    expect(await AsyncStorage.getItem('atiya.queries')).not.toContain('93.78');
+    expect(serializePersistedQueries()).not.toContain('93.78');
   });
 });
 

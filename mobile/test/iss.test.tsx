@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { REFERENCE_ELEMENTS } from '../../core/test/astronomy/iss/referenceOrbit';
 import {
   advanceTime,
   apiMock,
@@ -10,22 +11,12 @@ import {
   TEST_MEMBER,
 } from './support/renderApp';
 
-/** core/test/fixtures/iss.tle, whose first visible pass over Imphal starts at 12:01:26 UTC. */
-const ELEMENTS = {
-  epochAt: '2026-11-08T04:12:35.430Z',
-  meanMotionRevolutionsPerDay: 15.49256954,
-  eccentricity: 0.0007219,
-  inclinationDegrees: 51.632,
-  ascendingNodeDegrees: 307.5621,
-  argumentOfPerigeeDegrees: 1.6306,
-  meanAnomalyDegrees: 358.4705,
-  dragTermPerEarthRadius: 0.00023266,
-};
+/** The next visible pass over Imphal in iss-passes.csv starts at 12:01:26 UTC. */
 const NOW = '2026-11-08T10:00:00Z';
 const STATUS = {
   computedAt: NOW,
   position: { latitudeDegrees: 1, longitudeDegrees: 2, altitudeKm: 414.6, speedKmPerSecond: 7.66 },
-  elements: ELEMENTS,
+  elements: REFERENCE_ELEMENTS,
 };
 const ADMIN = { ...TEST_MEMBER, role: 'admin' };
 
@@ -50,7 +41,7 @@ async function renderPasses(options) {
 }
 
 async function saveOrbitAndGoOffline() {
-  const savedOrbit = { state: { elements: ELEMENTS }, version: 1 };
+  const savedOrbit = { state: { elements: REFERENCE_ELEMENTS }, version: 1 };
   await AsyncStorage.setItem('atiya.orbit', JSON.stringify(savedOrbit));
   await setNetworkConnected(false);
 }
@@ -138,7 +129,9 @@ describe('passes', () => {
 
 describe('a pass reminder', () => {
   async function updateOrbit(changes) {
-    apiMock.onGet('/iss').reply(200, { ...STATUS, elements: { ...ELEMENTS, ...changes } });
+    apiMock
+      .onGet('/iss')
+      .reply(200, { ...STATUS, elements: { ...REFERENCE_ELEMENTS, ...changes } });
     await setAppState('background');
     await advanceTime(60_000);
     await setAppState('active');
@@ -187,7 +180,10 @@ describe('a pass reminder', () => {
 });
 
 it('tells an admin who imports an older orbit that the newer one stays', async () => {
-  const result = { importedEpochAt: '2026-11-07T04:00:00Z', activeEpochAt: ELEMENTS.epochAt };
+  const result = {
+    importedEpochAt: '2026-11-07T04:00:00Z',
+    activeEpochAt: REFERENCE_ELEMENTS.epochAt,
+  };
   apiMock.onPost('/admin/iss/orbit').reply(200, result);
   await renderApp('OrbitEditor', { member: ADMIN });
 

@@ -3,8 +3,8 @@ import { beforeEach, expect, it } from 'vitest';
 import {
   addDaysToEpoch,
   REFERENCE_ELEMENTS,
-  REFERENCE_TLE,
 } from '../../../core/test/astronomy/iss/referenceOrbit';
+import { REFERENCE_TLE } from '../../../core/test/astronomy/iss/referenceTle';
 import { readReferenceTable } from '../../../core/test/support/readReferenceTable';
 import { insertAdmin, insertMember } from '../support/insertMember';
 import { runCommand } from '../support/runCommand';

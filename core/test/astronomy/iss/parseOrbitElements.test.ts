@@ -2,7 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { OrbitParseError } from '../../../src/astronomy/iss/orbitFormat';
 import { parseOrbitElements } from '../../../src/astronomy/iss/parseOrbitElements';
-import { REFERENCE_ELEMENTS, REFERENCE_TLE } from './referenceOrbit';
+import { REFERENCE_ELEMENTS } from './referenceOrbit';
+import { REFERENCE_TLE } from './referenceTle';
 
 const [, FIRST_LINE, SECOND_LINE] = REFERENCE_TLE.split('\n');
 

@@ -1,10 +1,3 @@
-import { readFileSync } from 'node:fs';
-
-export const REFERENCE_TLE = readFileSync(
-  new URL('../../fixtures/iss.tle', import.meta.url),
-  'utf8',
-);
-
 /** The fields of iss.tle, read from its columns. */
 export const REFERENCE_ELEMENTS = {
   epochAt: '2026-11-08T04:12:35.430Z',
