@@ -1,6 +1,6 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@atiya/core/rules/accountLimits';
 import { useField } from 'formik';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
@@ -8,20 +8,19 @@ import { FieldFrame, fieldStyles, useFieldError } from '@/components/form/FieldF
 import { colors, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 
-type Props = { onComplete?: () => void };
-
 const LABEL = `${CODE_LENGTH}-digit code`;
 
 /** The form's `code` field. */
-export function CodeField({ onComplete }: Props): ReactElement {
+export function CodeField(): ReactElement {
   const [{ value }, , { setValue }] = useField<string>('code');
   const isInvalid = useFieldError('code') !== undefined;
   const inputRef = useRef<OtpInputRef>(null);
 
-  const handleComplete = useEffectEvent(() => onComplete?.());
-  useEffect(() => {
-    if (value.length === CODE_LENGTH) handleComplete();
-  }, [value]);
+  function handleTextChange(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    const isWholeCodePasted = digits.length - value.length === CODE_LENGTH;
+    inputRef.current?.setValue(isWholeCodePasted ? digits.slice(-CODE_LENGTH) : digits);
+  }
 
   return (
     <FieldFrame
@@ -41,7 +40,7 @@ export function CodeField({ onComplete }: Props): ReactElement {
           keyboardAppearance: 'dark',
           // By default the input truncates and then refuses a code that is pasted with spaces.
           maxLength: undefined,
-          onChangeText: (text) => inputRef.current?.setValue(text.replace(/\D/g, '')),
+          onChangeText: handleTextChange,
         }}
         theme={{
           containerStyle: styles.row,

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { StatRow } from '@/components/StatRow';
 import { useImportMembers } from '@/features/applications/applicationQueries';
 import { formatContactLine } from '@/features/members/formatContactLine';
@@ -35,7 +36,8 @@ export function MemberImportPreviewScreen({ route }: Props): ReactElement {
   const { rows, text } = route.params;
   const navigation = useNavigation();
   const mutation = useImportMembers();
-  const newRowCount = filterRows(rows, 'new').length;
+  const newRows = filterRows(rows, 'new');
+  const unnumberedRowCount = newRows.filter(({ membershipNo }) => membershipNo === null).length;
   const items = OUTCOME_BADGES.flatMap(({ outcome, ...badge }) =>
     filterRows(rows, outcome).map((row) => ({ ...row, badge, id: String(row.rowNumber) })),
   );
@@ -61,8 +63,8 @@ export function MemberImportPreviewScreen({ route }: Props): ReactElement {
       emptyState={<EmptyState icon="document-outline" title="This list has no rows" />}
       footer={
         <Button
-          label={`Import ${formatCount(newRowCount, 'member')}`}
-          isDisabled={newRowCount === 0}
+          label={`Import ${formatCount(newRows.length, 'member')}`}
+          isDisabled={newRows.length === 0}
           isLoading={mutation.isPending}
           onPress={() => mutation.run(text, handleImported)}
         />
@@ -70,7 +72,7 @@ export function MemberImportPreviewScreen({ route }: Props): ReactElement {
     >
       <Card isEmphasized>
         <AppText variant="cardTitle">
-          {`${newRowCount} of ${formatCount(rows.length, 'row')} can be imported`}
+          {`${newRows.length} of ${formatCount(rows.length, 'row')} can be imported`}
         </AppText>
         <StatRow
           stats={OUTCOME_BADGES.map(({ outcome, label }) => ({
@@ -78,11 +80,14 @@ export function MemberImportPreviewScreen({ route }: Props): ReactElement {
             value: String(filterRows(rows, outcome).length),
           }))}
         />
-        <AppText variant="secondary">
-          Nothing has changed yet. Only new rows are imported, and one without a membership number
-          gets the next.
-        </AppText>
+        <AppText variant="secondary">Nothing has changed yet. Only new rows are imported.</AppText>
       </Card>
+      {unnumberedRowCount > 0 && (
+        <Notice
+          tone="accent"
+          message={`${formatCount(unnumberedRowCount, 'row')} will get a new membership number. To keep existing numbers, put them in a column headed “Membership number”.`}
+        />
+      )}
     </ListScreenLayout>
   );
 }

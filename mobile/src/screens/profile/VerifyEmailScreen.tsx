@@ -1,3 +1,4 @@
+import { CODE_LENGTH } from '@atiya/core/rules/accountLimits';
 import { verificationSchema } from '@atiya/core/schemas/auth';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
@@ -21,7 +22,13 @@ export function VerifyEmailScreen(): ReactElement {
     confirmsDiscard: false,
   });
 
-  // Follows the session, since a refresh can also bring the news after a lost response.
+  // On a phone, `submitForm` sees new values only after Formik's effects, which a child's precede.
+  const { values, submitForm } = form;
+  useEffect(() => {
+    if (values.code.length === CODE_LENGTH) void submitForm();
+  }, [values.code, submitForm]);
+
+  // Follows the session, which a refresh also updates after a lost response.
   const handleVerified = useEffectEvent(() => closeAuthScreens());
   useEffect(() => {
     if (member?.emailVerified) handleVerified();
