@@ -10,8 +10,8 @@ create table photos (
   storage_path text not null,
   status text not null default 'pending' check (status in ('pending', 'approved', 'rejected')),
   hidden boolean not null default false,
-  -- Incremented by each edit, so that a review applies only to the text that the admin read.
-  revision integer not null default 1,
+  -- New for each upload and edit, so that a review applies only to what the admin saw.
+  revision serial,
   created_at timestamptz(3) not null default get_request_time()
 );
 
@@ -23,6 +23,7 @@ grant select, delete,
   insert (id, member_id, title, target, equipment, captured_at, storage_path),
   update (title, target, equipment, captured_at, status)
   on photos to atiya_app;
+grant usage on sequence photos_revision_seq to atiya_app;
 
 create policy photos_public on photos for select using (status = 'approved' and not hidden);
 create policy photos_owner on photos
@@ -47,7 +48,7 @@ begin
   end if;
   if is_edited then
     new.status := 'pending';
-    new.revision := old.revision + 1;
+    new.revision := nextval('photos_revision_seq');
   end if;
   return new;
 end $$;

@@ -9,7 +9,7 @@ import type { EncodedImage } from './encodeImage';
 
 const IMAGE_VARIANTS = ['full', 'thumbnail'] as const;
 
-type ImageVariant = (typeof IMAGE_VARIANTS)[number];
+export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 
 /** For a route that ends in `/:id/image/:variant`. */
 export const imageParametersSchema = idParametersSchema.extend({ variant: z.enum(IMAGE_VARIANTS) });

@@ -124,6 +124,16 @@ it('refuses the approval of a photo that was edited after the admin read it', as
   expect(await listTitles()).toEqual([]);
 });
 
+it('refuses the approval of a photo that was replaced under the same id', async () => {
+  const photo = (await uploadPhoto(backend, owner)).json();
+  await sendRequest('DELETE', `/photos/${photo.id}`, { member: owner });
+  await uploadPhoto(backend, owner, { id: photo.id });
+
+  const response = await approvePhoto(photo);
+
+  expect(response.json().code).toBe('PHOTO_EDITED');
+});
+
 it("refuses an edit of another member's photo, by an admin too", async () => {
   const photo = await insertPhoto(database, owner);
 

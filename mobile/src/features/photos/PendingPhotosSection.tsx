@@ -1,15 +1,43 @@
+import type { Photo } from '@atiya/core/schemas/photo';
 import { formatInstant } from '@atiya/core/time/formatting';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { RemoteImage } from '@/components/RemoteImage';
 import { ReviewQueueSection } from '@/components/ReviewQueueSection';
-import { spacing } from '@/theme/tokens';
+import { Touchable } from '@/components/Touchable';
+import { colors, radii } from '@/theme/tokens';
 
 import { PhotoFacts } from './PhotoFacts';
 import { usePendingPhotos } from './photoQueries';
 import { PhotoReviewButtons } from './PhotoReviewButtons';
-import { PhotoRow } from './PhotoRow';
+
+type CardProps = { photo: Photo };
+
+function PendingPhotoCard({ photo }: CardProps): ReactElement {
+  const { id, title, memberName, createdAt, thumbnailUrl } = photo;
+  const navigation = useNavigation();
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={`${title}, full size`}
+        onPress={() => navigation.navigate('PhotoViewer', { photoId: id })}
+      >
+        <RemoteImage path={thumbnailUrl} isPrivate contentFit="contain" style={styles.image} />
+      </Touchable>
+      <View>
+        <AppText variant="cardTitle">{title}</AppText>
+        <AppText variant="secondary">{`${memberName} · ${formatInstant(createdAt, 'dayMonth', 'society')}`}</AppText>
+      </View>
+      <PhotoFacts photo={photo} />
+      <PhotoReviewButtons photo={photo} />
+    </Card>
+  );
+}
 
 export function PendingPhotosSection(): ReactElement {
   const query = usePendingPhotos();
@@ -19,22 +47,11 @@ export function PendingPhotosSection(): ReactElement {
       title="Pending photos"
       emptyMessage="No photos are waiting"
       query={query}
-      renderItem={(photo) => (
-        <Card style={styles.card}>
-          <View>
-            <PhotoRow
-              photo={photo}
-              subtitle={`${photo.memberName} · ${formatInstant(photo.createdAt, 'dayMonth', 'society')}`}
-            />
-            <PhotoFacts photo={photo} />
-          </View>
-          <PhotoReviewButtons photo={photo} />
-        </Card>
-      )}
+      renderItem={(photo) => <PendingPhotoCard photo={photo} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.tiny },
+  image: { height: 180, borderRadius: radii.button, backgroundColor: colors.background },
 });

@@ -4,10 +4,11 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { selectPage } from '../../database/pagination';
+import type { ImageVariant } from '../../media/imageFiles';
 import { assertWithinDailyLimit } from '../photos/dailyLimit';
 
 /** Null without a photo. `version` changes with the photo, so that no cache shows a replaced one. */
-function buildImageUrl(variant: 'full' | 'thumbnail'): RawBuilder<string | null> {
+function buildImageUrl(variant: ImageVariant): RawBuilder<string | null> {
   return sql`'/journal/' || id || '/image/' || ${sql.lit(variant)} || '?version=' || photo_path`;
 }
 

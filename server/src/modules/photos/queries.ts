@@ -1,14 +1,20 @@
 import type { Cursor, Page } from '@atiya/core/schemas/page';
 import type { Photo, PhotoDetails, PhotoReview } from '@atiya/core/schemas/photo';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { selectPage } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 import { HttpError } from '../../http/HttpError';
+import type { ImageVariant } from '../../media/imageFiles';
 import { assertWithinDailyLimit } from './dailyLimit';
 
 type PhotoQuery = SelectQueryBuilder<Tables, 'photos' | 'memberNames', Photo>;
+
+/** `version` keeps a cache from showing a deleted photo's image when its id is used again. */
+function buildImageUrl(variant: ImageVariant): RawBuilder<string> {
+  return sql`'/photos/' || photos.id || '/image/' || ${sql.lit(variant)} || '?version=' || storage_path`;
+}
 
 export function selectPhotos(database: Database): PhotoQuery {
   return database
@@ -26,8 +32,8 @@ export function selectPhotos(database: Database): PhotoQuery {
       'hidden',
       'revision',
       'photos.createdAt',
-      sql<string>`'/photos/' || photos.id || '/image/full'`.as('imageUrl'),
-      sql<string>`'/photos/' || photos.id || '/image/thumbnail'`.as('thumbnailUrl'),
+      buildImageUrl('full').as('imageUrl'),
+      buildImageUrl('thumbnail').as('thumbnailUrl'),
     ]);
 }
 
