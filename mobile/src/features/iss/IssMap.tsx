@@ -30,8 +30,6 @@ export const IssMap = memo(function IssMap({ status }: Props): ReactElement {
       addMinutes(centerMs, TRACK_HALF_LENGTH_MINUTES),
     );
   }, [elements, trackIndex]);
-  // The track never passes 52°, so a view centred on the station would show an empty pole.
-  const center = { ...position, latitudeDegrees: position.latitudeDegrees / 2 };
 
   return (
     <View
@@ -41,7 +39,7 @@ export const IssMap = memo(function IssMap({ status }: Props): ReactElement {
       style={StyleSheet.absoluteFill}
     >
       <AdaptiveMap
-        region={{ center, ...REGION_SPAN }}
+        region={{ center: position, ...REGION_SPAN }}
         markers={[{ id: 'iss', label: 'ISS', coordinates: position, isSelected: true }]}
         tracks={tracks}
       />
