@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createEvent } from './support/createEvent';
+import { pressText } from './support/pressText';
 import { advanceTime, apiMock, renderApp, TEST_MEMBER } from './support/renderApp';
 
 function mockSavedEvent(fields = {}) {
@@ -15,12 +16,6 @@ function renderAdminScreen(name, params) {
 
 async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(10);
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(10);
   await advanceTime(10);
 }
 

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { setSession } from '@/state/sessionStore';
 import { useSettingsStore } from '@/state/settingsStore';
 
 import { createEvent } from './support/createEvent';
+import { pressText } from './support/pressText';
 import {
   advanceTime,
   apiMock,
@@ -27,12 +29,6 @@ function renderDetail(options = {}) {
     member: TEST_MEMBER,
     ...options,
   });
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(10);
-  await advanceTime(10);
 }
 
 async function refetchOnForeground() {
@@ -128,6 +124,16 @@ describe('Event Detail', () => {
     await setNetworkConnected(false);
 
     expect(screen.getByRole('button', { name: 'Needs internet' })).toBeDisabled();
+  });
+
+  it('opens directions to the coordinates of the venue', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    mockEvents([createEvent({ lat: 25.1167, lng: 94.3667 })]);
+    await renderDetail();
+
+    await pressText('Directions');
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('25.1167%2C94.3667'));
   });
 
   it('shares the details as text', async () => {

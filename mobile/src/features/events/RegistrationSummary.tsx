@@ -31,7 +31,7 @@ export function RegistrationSummary({ event, state, waitingPosition }: Props): R
           </AppText>
           <AppText variant="secondary">
             {event.registrationOpen
-              ? 'Full for now. We will email you if you get a seat.'
+              ? `Full · ${event.waitingCount} waiting`
               : 'Paused while registration is closed'}
           </AppText>
         </>

@@ -24,7 +24,8 @@ export function useRegistrationActions(eventId: string): RegistrationActions {
 
   function announceResult(status: ActiveRegistrationStatus): void {
     void notificationAsync(NotificationFeedbackType.Success);
-    if (status === 'waiting') return showToast('You are on the waiting list');
+    if (status === 'waiting')
+      return showToast('You are on the waiting list. We will email you if you get a seat.');
     const reminderOffer = { label: 'Remind me', onPress: () => enableEventReminders(reminders) };
     showToast(
       'You have a seat',
