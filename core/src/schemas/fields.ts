@@ -3,6 +3,8 @@ import * as z from 'zod';
 // PostgreSQL text cannot hold NUL, and UTF-8 cannot encode an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+const MAX_INSTANT_LENGTH = '2027-01-01T00:00:00.123456789+05:30'.length;
+
 const DATE_RANGE_MESSAGE = 'Choose a date between 1900 and 2199';
 
 function isInSupportedYears(isoDate: string): boolean {
@@ -39,6 +41,8 @@ export const personNameSchema = createRequiredTextSchema(100, 'Enter your name')
 /** An ISO 8601 instant with a zone. The server always answers in UTC. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Choose a date and time' })
+  // PostgreSQL refuses a timestamp whose fraction of a second has very many digits.
+  .max(MAX_INSTANT_LENGTH, 'Choose a date and time')
   .refine(isInSupportedYears, DATE_RANGE_MESSAGE)
   // PostgreSQL refuses offsets of 16 hours or more.
   .refine((instant) => !/[+-](1[5-9]|2\d):\d\d$/.test(instant), 'Choose a valid time zone');
