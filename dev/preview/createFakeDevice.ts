@@ -108,6 +108,11 @@ export function createFakeDevice(overrides: Partial<FakeDeviceState> = {}): Fake
       async shareFile(file) {
         state.sharedFiles.push(file);
       },
+      async shareDownload({ url, headers, ...file }) {
+        const response = await fetch(url, { headers });
+        if (!response.ok) throw new Error(`Download failed with status ${response.status}`);
+        state.sharedFiles.push({ ...file, text: await response.text() });
+      },
     },
     files: {
       async pickDocument() {

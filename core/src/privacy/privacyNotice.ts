@@ -35,7 +35,7 @@ export const PRIVACY_SECTIONS = {
   control: {
     title: 'Export or delete your data',
     paragraphs: [
-      'For a copy of your data, open Profile and choose “Export my data”. It is a JSON file, with the details of your photos but not the images.',
+      'For a copy of your data, open Profile and choose “Export my data”. It is one JSON file, with your photos inside it.',
       'To delete your account, open Profile and choose “Delete account”. This removes your membership, application, registrations, photos, posts and journal. A thread that others have replied to stays as an empty “Deleted post”.',
       'If the email was never verified, deleting removes the login and leaves the approved application.',
       'Signing out clears your data and reminders from the phone.',

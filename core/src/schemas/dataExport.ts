@@ -18,6 +18,9 @@ export const dataExportSchema = z.object({
   replies: rowsSchema,
   reports: rowsSchema,
   blocks: rowsSchema,
+  /** The files of `photos` and `journalEntries`. `dataUrl` is null for one that no longer exists. */
+  images: z.array(z.object({ storagePath: z.string(), dataUrl: z.string().nullable() })),
 });
 
 export type DataExport = z.infer<typeof dataExportSchema>;
+export type ExportedRows = Omit<DataExport, 'images'>;

@@ -52,9 +52,13 @@ export type ReminderAdapter = {
 
 export type TextFile = { fileName: string; mimeType: string; text: string };
 
+export type RemoteFile = Omit<TextFile, 'text'> & { url: string; headers: Record<string, string> };
+
 export type ShareAdapter = {
   shareText(text: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** Streams the response to disk, so its size is not limited by memory or the request timeout. */
+  shareDownload(file: RemoteFile): Promise<void>;
 };
 
 export type FileAdapter = {

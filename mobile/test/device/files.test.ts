@@ -34,6 +34,22 @@ it('deletes a shared file with the temporary files', async () => {
   expect(file.exists).toBe(false);
 });
 
+it('shares a download and deletes it with the temporary files', async () => {
+  await shareAdapter.shareDownload({
+    url: 'https://api.example.org/me/export',
+    headers: {},
+    fileName: 'export.json',
+    mimeType: 'application/json',
+  });
+  const file = new File(shareAsync.mock.lastCall[0]);
+  // The library's mock responds with the URL.
+  expect(await file.text()).toContain('/me/export');
+
+  await fileAdapter.deleteTemporaryFiles();
+
+  expect(file.exists).toBe(false);
+});
+
 it('keeps a persisted file when the temporary files are deleted', async () => {
   const fileName = await fileAdapter.persistFile(createCachedFile('kept.jpg', 'image').uri);
 

@@ -36,11 +36,19 @@ export async function deleteImage(mediaStorage: MediaStorage, storagePath: strin
   }
 }
 
+export function readImage(
+  mediaStorage: MediaStorage,
+  storagePath: string,
+  variant: ImageVariant,
+): Promise<Buffer> {
+  return mediaStorage.readFile(getFileName(storagePath, variant));
+}
+
 export async function sendImage(
   reply: FastifyReply,
   storagePath: string,
   variant: ImageVariant,
 ): Promise<void> {
-  const bytes = await reply.server.mediaStorage.readFile(getFileName(storagePath, variant));
+  const bytes = await readImage(reply.server.mediaStorage, storagePath, variant);
   await reply.type('image/jpeg').send(bytes);
 }

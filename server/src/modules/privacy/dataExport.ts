@@ -1,4 +1,4 @@
-import type { DataExport } from '@atiya/core/schemas/dataExport';
+import type { DataExport, ExportedRows } from '@atiya/core/schemas/dataExport';
 import type { Member } from '@atiya/core/schemas/member';
 
 import type { Database } from '../../database/connection';
@@ -25,7 +25,7 @@ export async function exportMemberData(
   database: Database,
   member: Member,
   now: Date,
-): Promise<DataExport> {
+): Promise<ExportedRows> {
   function listOwnRows(table: OwnedTable): Promise<DataExport[OwnedTable]> {
     return database
       .selectFrom(table)

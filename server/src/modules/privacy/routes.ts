@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { requireMember } from '../../plugins/authentication';
 import { exportMemberData } from './dataExport';
 import { renderPrivacyPage } from './privacyPage';
+import { sendDataExport } from './sendDataExport';
 
 export const privacyRoutes: FastifyPluginAsyncZod = async (server) => {
   const privacyPage = renderPrivacyPage(server.society);
@@ -21,7 +22,10 @@ export const privacyRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(
     '/me/export',
     { config: { access: 'signedIn' }, schema: { response: { 200: dataExportSchema } } },
-    (request) =>
-      exportMemberData(server.privilegedDatabase, requireMember(request), server.clock.getNow()),
+    async (request, reply) => {
+      const member = requireMember(request);
+      const rows = await exportMemberData(server.privilegedDatabase, member, server.clock.getNow());
+      await sendDataExport(reply, rows);
+    },
   );
 };
