@@ -42,7 +42,7 @@ export function VerifyEmailScreen(): ReactElement {
       subtitle={`Enter the code sent to ${member?.email ?? 'your email address'}.`}
       submitLabel="Verify"
     >
-      <CodeField onComplete={form.submitForm} />
+      <CodeField />
       <ResendCodeButton purpose="verification" requestCode={requestVerificationCode} />
     </FormScreenLayout>
   );
