@@ -91,6 +91,14 @@ export class AppDriver {
     await this.page.evaluate((values) => Object.assign(window.fakeDevice, values), changes);
   }
 
+  async waitForRendering() {
+    await this.page.waitForFunction(() =>
+      [...document.images].every((image) => image.complete || !image.checkVisibility()),
+    );
+    // Dialogs and toasts fade in by script, which `animations: 'disabled'` does not finish.
+    await this.page.waitForTimeout(400);
+  }
+
   /** Saves screenshots/<size>/<name>.png, extended to the height of the screen's content. */
   async saveScreenshot(name) {
     await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -99,11 +107,7 @@ export class AppDriver {
       .locator('[data-testid="screen-scroll-view"]:not([aria-hidden="true"] *):visible')
       .evaluateAll(([view]) => (view ? view.scrollHeight - view.clientHeight : 0));
     await this.page.setViewportSize({ width, height: Math.min(height + overflowHeight, 2400) });
-    await this.page.waitForFunction(() =>
-      [...document.images].every((image) => image.complete || !image.checkVisibility()),
-    );
-    // Dialogs and toasts fade in by script, which `animations: 'disabled'` does not finish.
-    await this.page.waitForTimeout(400);
+    await this.waitForRendering();
     await this.page.screenshot({ path: `screenshots/${width}x${height}/${name}.png` });
     await this.page.setViewportSize({ width, height });
   }

@@ -1,29 +1,15 @@
-import { simpleParser } from 'mailparser';
 import { expect, it } from 'vitest';
 
-import { startSmtpServer } from '../../../dev/fakes/startSmtpServer';
-import { createSmtpMailer } from '../../src/adapters/mailer';
-import { runDueJobs } from '../../src/jobs/jobRunner';
 import { enqueueMail } from '../../src/jobs/mailQueue';
+import { deliverQueuedMail } from '../support/deliverQueuedMail';
 import { EMAIL, setUpAccountBackend } from './setUpAccountBackend';
 
 const backend = await setUpAccountBackend();
 
-async function deliverQueuedMail() {
-  const { smtpUrl, rawMessages, close } = await startSmtpServer();
-  const mailer = createSmtpMailer({
-    smtpUrl,
-    sender: { name: 'Test Society', address: 'noreply@example.org' },
-    replyAddress: 'society@example.org',
-  });
-  await runDueJobs({ ...backend, mailer }).finally(close);
-  return Promise.all(rawMessages.map((rawMessage) => simpleParser(rawMessage)));
-}
-
 it('delivers a code that verifies the account', async () => {
   const member = await backend.signUpApplicant();
 
-  const [message] = await deliverQueuedMail();
+  const [message] = await deliverQueuedMail(backend);
   const body = { code: message.text.match(/\d{6}/)[0] };
   const response = await backend.sendRequest('POST', '/auth/verify', { member, body });
 
@@ -35,7 +21,7 @@ it('keeps a subject with a line break inside its header', async () => {
   const subject = 'ꯑꯇꯤꯌꯥ <b>night</b>\r\nCc: other@example.org';
   await enqueueMail(backend.database, { recipient: EMAIL, subject, body: '<b>Body</b>' });
 
-  const [message] = await deliverQueuedMail();
+  const [message] = await deliverQueuedMail(backend);
 
   expect(message.subject).toBe('ꯑꯇꯤꯌꯥ <b>night</b> Cc: other@example.org');
   expect(message.cc).toBeUndefined();

@@ -52,7 +52,7 @@ export async function countMediaFiles(backend) {
   return (await readdir(backend.mediaDirectory)).length;
 }
 
-function insertRow(database, table, values) {
+export function insertRow(database, table, values) {
   return database.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow();
 }
 
