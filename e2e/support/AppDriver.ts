@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { scaleText } from './scaleText';
+
 /** Playwright's fake Date ignores `new.target`, which would turn a UTCDate into a local Date. */
 function restoreDateSubclassing() {
   window.Date = new Proxy(Date, {
@@ -102,6 +104,7 @@ export class AppDriver {
   /** Saves screenshots/<size>/<name>.png, extended to the height of the screen's content. */
   async saveScreenshot(name) {
     await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    if (process.env.TEXT_SCALE) await this.page.evaluate(scaleText, Number(process.env.TEXT_SCALE));
     const { width, height } = this.page.viewportSize();
     const overflowHeight = await this.page
       .locator('[data-testid="screen-scroll-view"]:not([aria-hidden="true"] *):visible')
