@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createEvent } from './support/createEvent';
-import { pressText } from './support/pressText';
+import { pressText } from './support/userActions';
 import { advanceTime, apiMock, renderApp, TEST_MEMBER } from './support/renderApp';
 
 function mockSavedEvent(fields = {}) {

@@ -5,7 +5,7 @@ import { setSession } from '@/state/sessionStore';
 import { useSettingsStore } from '@/state/settingsStore';
 
 import { createEvent } from './support/createEvent';
-import { pressText } from './support/pressText';
+import { pressText } from './support/userActions';
 import {
   advanceTime,
   apiMock,

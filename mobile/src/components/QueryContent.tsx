@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { ApiError, getErrorMessage, NEEDS_INTERNET_MESSAGE } from '@/services/ApiError';
+import { getErrorMessage, isNotFoundError, NEEDS_INTERNET_MESSAGE } from '@/services/ApiError';
 
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
@@ -24,11 +24,11 @@ export function QueryContent<Data>({
 }: Props<Data>): ReactNode {
   const { data, error, refetch } = query;
 
-  if (error instanceof ApiError && error.statusCode === 404) {
+  if (isNotFoundError(error)) {
     return (
       <EmptyState
         icon="telescope-outline"
-        title={error.message}
+        title={getErrorMessage(error)}
         message="It may have been removed."
       />
     );

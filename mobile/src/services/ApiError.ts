@@ -46,6 +46,10 @@ export function isRetryableError(error: unknown): boolean {
   return error instanceof ApiError && (error.statusCode === null || error.statusCode >= 500);
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.statusCode === 404;
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof UserFacingError
     ? error.message

@@ -1,5 +1,6 @@
 import { Cinzel_600SemiBold } from '@expo-google-fonts/cinzel/600SemiBold';
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_400Regular_Italic } from '@expo-google-fonts/figtree/400Regular_Italic';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { NotoSansMeeteiMayek_400Regular } from '@expo-google-fonts/noto-sans-meetei-mayek/400Regular';
 import { PlayfairDisplay_500Medium } from '@expo-google-fonts/playfair-display/500Medium';
@@ -10,6 +11,7 @@ import { colors } from './tokens';
 export const fontAssets = {
   Cinzel_600SemiBold,
   Figtree_400Regular,
+  Figtree_400Regular_Italic,
   Figtree_600SemiBold,
   NotoSansMeeteiMayek_400Regular,
   PlayfairDisplay_500Medium,
@@ -19,6 +21,7 @@ export const fontFamilies = {
   wordmark: 'Cinzel_600SemiBold',
   title: 'PlayfairDisplay_500Medium',
   regular: 'Figtree_400Regular',
+  italic: 'Figtree_400Regular_Italic',
   semibold: 'Figtree_600SemiBold',
   meeteiMayek: 'NotoSansMeeteiMayek_400Regular',
 } as const satisfies Record<string, keyof typeof fontAssets>;

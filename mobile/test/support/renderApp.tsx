@@ -27,6 +27,8 @@ export const TEST_MEMBER = {
   joinedAt: '2025-03-03T06:30:00.000Z',
 };
 
+export const TEST_ADMIN = { ...TEST_MEMBER, role: 'admin' };
+
 /** Answers the requests of both API clients. A request with no handler gets a 404. */
 export const apiMock = new AxiosMockAdapter(publicClient);
 memberClient.defaults.adapter = publicClient.defaults.adapter;
