@@ -10,7 +10,7 @@ import {
   setNetworkConnected,
   TEST_MEMBER,
   TEST_TIME,
-} from './support/renderApp';
+} from '../support/renderApp';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
