@@ -28,7 +28,7 @@ export function TextField({
   style,
   ...inputProps
 }: Props): ReactElement {
-  const { submitForm, isSubmitting } = useFormikContext();
+  const { submitForm } = useFormikContext();
   const [{ value }, , { setValue, setTouched }] = useField<string>(name);
   const error = useFieldError(name);
   const textInputs = use(TextInputRegistryContext);
@@ -37,7 +37,7 @@ export function TextField({
 
   function handleReturnKey(): void {
     if (nextField !== undefined) textInputs?.get(nextField)?.focus();
-    if (submitsForm && !isSubmitting) void submitForm();
+    if (submitsForm) void submitForm();
   }
 
   return (

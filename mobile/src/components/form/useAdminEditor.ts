@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FormikValues } from 'formik';
 import type * as z from 'zod';
 
 import type { ApiMutation } from '@/hooks/useApiMutation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useEditorMutations } from '@/hooks/useEditorMutations';
-import { showToast } from '@/state/toastStore';
 
 import { type Form, useForm } from './useForm';
 
@@ -32,7 +31,7 @@ export function useAdminEditor<Values extends FormikValues, Input>({
   savedItemId,
   ...formOptions
 }: AdminEditorOptions<Values, Input>): AdminEditor<Values> {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { saveMutation, deleteMutation } = useEditorMutations<Input>(
     `/admin/${resource}`,
     savedItemId,
@@ -44,10 +43,7 @@ export function useAdminEditor<Values extends FormikValues, Input>({
   const form = useForm({
     ...formOptions,
     onSubmit: saveMutation.submit,
-    onSuccess() {
-      showToast(`The ${itemName} was saved`);
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen(`The ${itemName} was saved`),
   });
 
   return { form, deleteMutation };

@@ -36,6 +36,7 @@ export function useForm<Values extends FormikValues, Input, Result>({
 }: FormOptions<Values, Input, Result>): Form<Values> {
   const navigation = useNavigation();
   const savedValues = useRef<Values>(null);
+  const pendingSubmission = useRef<Promise<void>>(null);
 
   const form = useFormik<Values>({
     initialValues,
@@ -76,6 +77,13 @@ export function useForm<Values extends FormikValues, Input, Result>({
 
   return {
     ...form,
+    // A second tap can arrive before the render that disables the submit button.
+    submitForm() {
+      pendingSubmission.current ??= form.submitForm().finally(() => {
+        pendingSubmission.current = null;
+      });
+      return pendingSubmission.current;
+    },
     skipDiscardPrompt() {
       savedValues.current = form.values;
     },
