@@ -7,6 +7,8 @@ import { createBrowserAdapters } from './browserAdapters';
 import { createFakeDevice, type FakeDeviceState } from './createFakeDevice';
 import { createNavigationState } from './createNavigationState';
 
+const MAX_PHONE_WIDTH = 480;
+
 declare global {
   interface Window {
     /** Set by an end-to-end test before the page loads. */
@@ -30,10 +32,17 @@ const fakeDevice = createFakeDevice(device);
 const adapters = createBrowserAdapters(fakeDevice.adapters);
 window.fakeDevice = fakeDevice.state;
 
-registerRootComponent(() => (
-  <App
-    adapters={adapters}
-    apiUrl={apiUrl}
-    initialNavigationState={createNavigationState(screen, params)}
-  />
-));
+// Screens size themselves from the window, so a wide one loads the app in a frame of a phone's size.
+const isWideWindow = window.innerWidth > MAX_PHONE_WIDTH;
+
+registerRootComponent(() =>
+  isWideWindow ? (
+    <iframe title="Atiya" src="/?framed" />
+  ) : (
+    <App
+      adapters={adapters}
+      apiUrl={apiUrl}
+      initialNavigationState={createNavigationState(screen, params)}
+    />
+  ),
+);

@@ -2,11 +2,13 @@ body {
   background: #000;
 }
 
-/* A wide window shows the app at a phone's width. */
-#root {
-  max-width: 430px;
-  margin: 0 auto;
-  overflow: hidden;
+iframe {
+  width: 390px;
+  height: 100%;
+  max-height: 844px;
+  margin: auto;
+  border: 0;
+  outline: 1px solid #25305f;
 }
 
 * {
