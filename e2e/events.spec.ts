@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { insertMemberWithPassword } from '../server/test/support/accounts';
 import { insertAttendees, insertEvent } from '../server/test/support/insertEvent';
 import { insertAdmin, insertMember } from '../server/test/support/insertMember';
+import { dropNextResponse } from './support/dropNextResponse';
 import { test } from './support/test';
 
 /** 21:00 in Imphal. */
@@ -100,14 +101,7 @@ test('a registration whose response is lost shows as registered, and Retry takes
 }) => {
   const event = await insertEvent(backend.database, { capacity: 5 });
   await openEvent(app, event, { member: await insertMember(backend.database) });
-  await page.route(
-    '**/registration',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, '**/registration');
 
   await app.getButton('Register').click();
   await expect(app.getText('Registered')).toBeVisible();

@@ -1,79 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createEvent } from './support/createEvent';
-import { pressText } from './support/userActions';
-import { advanceTime, apiMock, renderApp, TEST_MEMBER } from './support/renderApp';
-
-function mockSavedEvent(fields = {}) {
-  apiMock
-    .onGet('/admin/events/event-1')
-    .reply(200, createEvent({ published: true, version: 1, ...fields }));
-}
-
-function renderAdminScreen(name, params) {
-  return renderApp(name, { params, member: { ...TEST_MEMBER, role: 'admin' } });
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(10);
-}
-
-describe('a save over a newer edit', () => {
-  beforeEach(async () => {
-    mockSavedEvent();
-    await renderAdminScreen('EventEditor', { eventId: 'event-1' });
-    await fillField('Title', 'Neutron stars');
-    mockSavedEvent({ capacity: 60, version: 2 });
-    apiMock.onPut().reply(409, { code: 'EDIT_CONFLICT', message: 'Another admin changed this' });
-    await pressText('Save changes');
-  });
-
-  it('shows the refusal and keeps the form', () => {
-    expect(screen.getByText('Another admin changed this')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Neutron stars');
-  });
-
-  it('saves both admins’ edits after Merge', async () => {
-    await pressText('Merge');
-    await pressText('Save changes');
-
-    expect(apiMock.history.put.map(({ data }) => JSON.parse(data))).toMatchObject([
-      { title: 'Neutron stars', capacity: 40, version: 1 },
-      { title: 'Neutron stars', capacity: 60, version: 2 },
-    ]);
-  });
-});
-
-it('duplicates a past event as a draft on the next same weekday', async () => {
-  mockSavedEvent({ startsAt: '2026-12-05T12:00:00.000Z', endsAt: '2026-12-05T15:00:00.000Z' });
-  await renderAdminScreen('EventEditor', { duplicatedEventId: 'event-1' });
-
-  await pressText('Save draft');
-
-  expect(JSON.parse(apiMock.history.post[0].data)).toMatchObject({
-    title: 'Black holes',
-    startsAt: '2027-01-16T12:00:00.000Z',
-    endsAt: '2027-01-16T15:00:00.000Z',
-    published: false,
-  });
-});
-
-it('fills the venue from a dark-sky spot, and shows the sky there', async () => {
-  mockSavedEvent({ startsAt: '2027-02-06T12:00:00.000Z', endsAt: '2027-02-06T17:30:00.000Z' });
-  apiMock
-    .onGet('/spots')
-    .reply(200, [{ id: 'spot-1', name: 'Ukhrul', lat: 25.1167, lng: 94.3667 }]);
-  await renderAdminScreen('EventEditor', { eventId: 'event-1' });
-  await advanceTime(10);
-
-  await pressText('Ukhrul');
-  await advanceTime(500);
-
-  expect(screen.getByLabelText('Venue')).toHaveDisplayValue('Ukhrul');
-  expect(screen.getByText('No Moon, dark from 17:51')).toBeOnTheScreen();
-  expect(screen.getByText('Saving emails the change to 28 members.')).toBeOnTheScreen();
-});
+import { apiMock, renderApp, TEST_ADMIN } from './support/renderApp';
+import { fillFields } from './support/userActions';
 
 it('searches attendees without regard to letter case', async () => {
   const attendee = { email: 'a@example.org', membershipNo: null, status: 'registered' };
@@ -81,9 +9,9 @@ it('searches attendees without regard to letter case', async () => {
     { ...attendee, id: '1', name: 'First Member', checkedInAt: null },
     { ...attendee, id: '2', name: 'Second Member', checkedInAt: null },
   ]);
-  await renderAdminScreen('EventAttendees', { eventId: 'event-1' });
+  await renderApp('EventAttendees', { params: { eventId: 'event-1' }, member: TEST_ADMIN });
 
-  await fillField('Search attendees', ' SECOND');
+  await fillFields({ 'Search attendees': ' SECOND' });
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName(/Second Member/);
 });

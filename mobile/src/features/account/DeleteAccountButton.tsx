@@ -8,14 +8,9 @@ import { requestConfirmation } from '@/state/confirmationStore';
 import { showToast } from '@/state/toastStore';
 
 import { deleteAccount } from './accountRequests';
+import { describeAccountDeletion } from './memberText';
 
 type Props = { member: Member };
-
-export function describeAccountDeletion({ emailVerified }: Member): string {
-  return emailVerified
-    ? 'This removes the membership with its registrations, photos, posts and journal. It cannot be undone, and joining again takes a new application.'
-    : 'This removes the login. The approved application stays, so the address can sign up again.';
-}
 
 export function DeleteAccountButton({ member }: Props): ReactElement {
   const { files } = useDevice();

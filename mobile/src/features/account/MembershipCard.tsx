@@ -10,7 +10,7 @@ import { Logo } from '@/components/Logo';
 import { StatRow } from '@/components/StatRow';
 import { colors, radii } from '@/theme/tokens';
 
-import { createMemberStats } from './memberStats';
+import { createMemberStats } from './memberText';
 import { StarTrails } from './StarTrails';
 
 type Props = { member: Member };

@@ -20,7 +20,7 @@ export function SignOutRow({ memberId }: Props): ReactElement {
       message:
         draftCount > 0
           ? `You have ${formatCount(draftCount, 'unsaved journal draft')} on this phone, which signing out discards.`
-          : 'Your saved data and reminders are cleared from this phone. Signing in again needs internet.',
+          : 'Your saved data and event reminders are cleared from this phone. Signing in again needs internet.',
       confirmLabel: draftCount > 0 ? 'Discard and sign out' : 'Sign out',
       onConfirm: () => signOut(memberId, files),
     });

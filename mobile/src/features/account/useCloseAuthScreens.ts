@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 
 const AUTH_SCREEN_NAMES: string[] = [
   'SignIn',
@@ -15,8 +15,12 @@ const AUTH_SCREEN_NAMES: string[] = [
  */
 export function useCloseAuthScreens(): (nextScreen?: 'VerifyEmail') => void {
   const navigation = useNavigation();
+  const ownRouteKey = useRoute().key;
 
-  return (nextScreen) =>
+  return (nextScreen) => {
+    // A request can succeed after the user has left the screen that sent it.
+    if (!navigation.getState()?.routes.some(({ key }) => key === ownRouteKey)) return;
+
     navigation.dispatch((state) => {
       const routes = [
         ...state.routes.filter(({ name }) => !AUTH_SCREEN_NAMES.includes(name)),
@@ -24,4 +28,5 @@ export function useCloseAuthScreens(): (nextScreen?: 'VerifyEmail') => void {
       ];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
+  };
 }

@@ -1,14 +1,13 @@
 import type { Application } from '@atiya/core/schemas/application';
 import { formatInstant } from '@atiya/core/time/formatting';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ReviewButtons } from '@/components/ReviewButtons';
 import { requestConfirmation } from '@/state/confirmationStore';
 import { showToast } from '@/state/toastStore';
-import { spacing } from '@/theme/tokens';
 
 import { useDecideApplication } from './applicationQueries';
 
@@ -35,27 +34,13 @@ export function PendingApplicationCard({ application }: Props): ReactElement {
         <AppText selectable>{email}</AppText>
         <AppText variant="secondary">Applied {formatInstant(createdAt, 'date', 'society')}</AppText>
       </View>
-      <View style={styles.decisions}>
-        <Button
-          label="Approve"
-          variant="outlined"
-          icon="checkmark"
-          isLoading={approval.isPending}
-          onPress={() => approval.run(undefined, () => showToast(`${name} can now sign up`))}
-          style={styles.approveButton}
-        />
-        <Button
-          label="Reject"
-          variant="destructive"
-          isLoading={rejection.isPending}
-          onPress={confirmRejection}
-        />
-      </View>
+      <ReviewButtons
+        approveAction={{
+          isLoading: approval.isPending,
+          onPress: () => approval.run(undefined, () => showToast(`${name} can now sign up`)),
+        }}
+        rejectAction={{ isLoading: rejection.isPending, onPress: confirmRejection }}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  decisions: { flexDirection: 'row', gap: spacing.small },
-  approveButton: { flex: 1 },
-});

@@ -6,7 +6,7 @@ import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedApiQuery } from '@/hooks/useApiQuery';
 import { memberClient } from '@/services/apiClients';
 
-const APPLICATIONS_KEY = ['member', 'applications'] as const;
+export const APPLICATIONS_KEY = ['member', 'applications'] as const;
 
 export function useApplications(
   status: Application['status'],

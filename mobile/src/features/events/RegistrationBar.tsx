@@ -3,16 +3,15 @@ import type { SocietyEvent } from '@atiya/core/schemas/event';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { useMember } from '@/state/sessionStore';
 import { spacing } from '@/theme/tokens';
-import { formatCount } from '@/utils/formatCount';
 
 import { useAccessRequirement } from '../account/useAccessRequirement';
 import { RegistrationButton } from './RegistrationButton';
 import { findRegistration, useOwnRegistrations } from './registrationQueries';
 import { RegistrationSummary } from './RegistrationSummary';
+import { useWaitingListPolling } from './useWaitingListPolling';
 
 type Props = { event: SocietyEvent; now: Date };
 
@@ -22,6 +21,7 @@ export function RegistrationBar({ event, now }: Props): ReactElement {
   const registration = findRegistration(useOwnRegistrations().data, event.id);
   const state = getRegistrationState(event, now, registration?.status);
   const canJoinWaitingList = state === 'full' && !hasWaitingListEnded(event, now);
+  useWaitingListPolling(state === 'waiting');
 
   return (
     <>
@@ -30,20 +30,12 @@ export function RegistrationBar({ event, now }: Props): ReactElement {
       )}
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.summary}>
-          {canJoinWaitingList ? (
-            <>
-              <AppText variant="value">Full</AppText>
-              <AppText variant="secondary">
-                {`${formatCount(event.registeredCount, 'seat')} · ${event.waitingCount} waiting`}
-              </AppText>
-            </>
-          ) : (
-            <RegistrationSummary
-              event={event}
-              state={state}
-              waitingPosition={registration?.waitingPosition}
-            />
-          )}
+          <RegistrationSummary
+            event={event}
+            state={state}
+            canJoinWaitingList={canJoinWaitingList}
+            waitingPosition={registration?.waitingPosition}
+          />
         </View>
         <View style={styles.button}>
           <RegistrationButton

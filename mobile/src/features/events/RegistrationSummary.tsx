@@ -3,12 +3,35 @@ import type { SocietyEvent } from '@atiya/core/schemas/event';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { formatCount } from '@/utils/formatCount';
 
-import { formatRemainingSeats, SeatMeter } from './SeatMeter';
+import { formatRemainingSeats } from './eventText';
+import { SeatMeter } from './SeatMeter';
 
-type Props = { event: SocietyEvent; state: RegistrationState; waitingPosition?: number | null };
+type Props = {
+  event: SocietyEvent;
+  state: RegistrationState;
+  canJoinWaitingList: boolean;
+  waitingPosition?: number | null;
+};
 
-export function RegistrationSummary({ event, state, waitingPosition }: Props): ReactElement {
+export function RegistrationSummary({
+  event,
+  state,
+  canJoinWaitingList,
+  waitingPosition,
+}: Props): ReactElement {
+  if (canJoinWaitingList) {
+    return (
+      <>
+        <AppText variant="value">Full</AppText>
+        <AppText variant="secondary">
+          {`${formatCount(event.registeredCount, 'seat')} · ${event.waitingCount} waiting`}
+        </AppText>
+      </>
+    );
+  }
+
   switch (state) {
     case 'cancelled':
       return <AppText variant="label">Not going ahead</AppText>;

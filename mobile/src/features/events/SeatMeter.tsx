@@ -1,18 +1,13 @@
-import { getRemainingSeatCount } from '@atiya/core/rules/registration';
 import type { SocietyEvent } from '@atiya/core/schemas/event';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { colors, radii, spacing } from '@/theme/tokens';
-import { formatCount } from '@/utils/formatCount';
+
+import { formatRemainingSeats } from './eventText';
 
 type Props = { event: SocietyEvent };
-
-export function formatRemainingSeats(event: SocietyEvent): string {
-  if (event.capacity === null) return 'No seat limit';
-  return `${getRemainingSeatCount(event)} of ${formatCount(event.capacity, 'seat')} left`;
-}
 
 export function SeatMeter({ event }: Props): ReactElement {
   const { capacity, registeredCount } = event;

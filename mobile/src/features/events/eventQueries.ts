@@ -1,10 +1,11 @@
 import type { EventType, SocietyEvent } from '@atiya/core/schemas/event';
 import type { Page } from '@atiya/core/schemas/page';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { QueryState } from '@/components/QueryContent';
 import { useApiQuery, usePagedApiQuery } from '@/hooks/useApiQuery';
-import { ApiError } from '@/services/ApiError';
+import { isNotFoundError } from '@/services/ApiError';
 import { queryClient } from '@/services/queryClient';
 
 export const PUBLIC_EVENTS_KEY = ['public', 'events'] as const;
@@ -34,12 +35,17 @@ export function usePastEvents(
   });
 }
 
-function findCachedPastEvent(eventId: string): SocietyEvent | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<SocietyEvent>>>({ queryKey: PAST_EVENTS_KEY })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((event) => event.id === eventId);
+/** Returns the past events that are cached under any type filter, each in its latest version. */
+export function listCachedPastEvents(): SocietyEvent[] {
+  const events = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: PAST_EVENTS_KEY })
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+    .flatMap(
+      ({ state }) => (state.data as InfiniteData<Page<SocietyEvent>> | undefined)?.pages ?? [],
+    )
+    .flatMap((page) => page.items);
+  return [...new Map(events.map((event) => [event.id, event])).values()];
 }
 
 /** Reads a listed event from its list, so that it opens offline and every screen agrees on it. */
@@ -51,9 +57,15 @@ export function useEventById(eventId: string): QueryState<SocietyEvent> {
     url: `/events/${eventId}`,
     isEnabled: listedEvent === undefined && !listQuery.isLoading,
   });
+  // An event leaves the list when it ends, which can happen while its screen is open.
+  const [lastListedEvent, setLastListedEvent] = useState(listedEvent);
+  if (listedEvent !== undefined && listedEvent !== lastListedEvent) setLastListedEvent(listedEvent);
 
   const { error, fetchStatus, refetch } = listedEvent ? listQuery : detailQuery;
-  const data = listedEvent ?? detailQuery.data ?? findCachedPastEvent(eventId);
-  const isRemoved = error instanceof ApiError && error.statusCode === 404;
+  const data =
+    listedEvent ??
+    detailQuery.data ??
+    [lastListedEvent, ...listCachedPastEvents()].find((event) => event?.id === eventId);
+  const isRemoved = listedEvent === undefined && isNotFoundError(error);
   return { data: isRemoved ? undefined : data, error, fetchStatus, refetch };
 }

@@ -1,5 +1,8 @@
+import { getRemainingSeatCount } from '@atiya/core/rules/registration';
 import type { EventType, SocietyEvent } from '@atiya/core/schemas/event';
 import { formatEventSchedule, formatEventStart } from '@atiya/core/time/eventTimes';
+
+import { formatCount } from '@/utils/formatCount';
 
 export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   talk: 'Talk',
@@ -10,6 +13,11 @@ export const EVENT_TYPE_NAMES: Record<EventType, string> = {
 /** Returns "Sat 17:30 · Ukhrul". */
 export function formatEventSummary(event: SocietyEvent, now: Date): string {
   return `${formatEventStart(event, now)} · ${event.venue}`;
+}
+
+export function formatRemainingSeats(event: SocietyEvent): string {
+  if (event.capacity === null) return 'No seat limit';
+  return `${getRemainingSeatCount(event)} of ${formatCount(event.capacity, 'seat')} left`;
 }
 
 export function formatEventShareText(event: SocietyEvent): string {

@@ -41,11 +41,11 @@ export function findRegistration(
   return registrations?.find((registration) => registration.eventId === eventId);
 }
 
-/** Keeps a confirmed change on screen even if the signal drops before the refetch. */
+/** Keeps a confirmed change on screen even if the connection drops before the refetch. */
 function setCachedStatus(eventId: string, status: ActiveRegistrationStatus | null): void {
-  queryClient.setQueryData<OwnRegistration[]>(OWN_REGISTRATIONS_KEY, (registrations) =>
+  queryClient.setQueryData<OwnRegistration[]>(OWN_REGISTRATIONS_KEY, (registrations = []) =>
     registrations
-      ?.filter((registration) => registration.eventId !== eventId)
+      .filter((registration) => registration.eventId !== eventId)
       .concat(status ? { eventId, status, waitingPosition: null } : []),
   );
 }

@@ -2,7 +2,7 @@ import { type EventGroup, getEventGroup } from '@atiya/core/rules/eventGroup';
 import type { EventType, SocietyEvent } from '@atiya/core/schemas/event';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useCurrentEvents, usePastEvents } from './eventQueries';
+import { listCachedPastEvents, useCurrentEvents, usePastEvents } from './eventQueries';
 
 type EventList = {
   query: UseQueryResult<SocietyEvent[]> | UseInfiniteQueryResult<SocietyEvent[]>;
@@ -13,12 +13,14 @@ type EventList = {
 export function useEventList(group: EventGroup, type: EventType | undefined, now: Date): EventList {
   const currentQuery = useCurrentEvents();
   const pastQuery = usePastEvents(type, group === 'past');
+  const matchesType = (event: SocietyEvent): boolean => type === undefined || event.type === type;
   const events = (currentQuery.data ?? []).filter(
-    (event) => getEventGroup(event, now) === group && (type === undefined || event.type === type),
+    (event) => getEventGroup(event, now) === group && matchesType(event),
   );
   if (group !== 'past') return { query: currentQuery, events };
 
-  const pastEvents = pastQuery.data ?? [];
+  // Offline, a filter that was never fetched is applied to the lists that were.
+  const pastEvents = pastQuery.data ?? listCachedPastEvents().filter(matchesType);
   const newlyEndedEvents = events.filter(({ id }) => !pastEvents.some((event) => event.id === id));
   return {
     query: pastQuery,

@@ -9,8 +9,7 @@ import { requestConfirmation } from '@/state/confirmationStore';
 import { useMember } from '@/state/sessionStore';
 import { showToast } from '@/state/toastStore';
 
-import { describeAccountDeletion } from '../account/DeleteAccountButton';
-import { createMemberStats } from '../account/memberStats';
+import { createMemberStats, describeAccountDeletion } from '../account/memberText';
 import { listMemberActions, type MemberAction } from './memberActions';
 import { useDeleteMember, useUpdateMember } from './memberQueries';
 

@@ -6,8 +6,12 @@ import { usePagedApiQuery } from '@/hooks/useApiQuery';
 import { memberClient } from '@/services/apiClients';
 
 import { CURRENT_MEMBER_KEY } from '../account/useMemberRefresh';
+import { APPLICATIONS_KEY } from '../applications/applicationQueries';
+import { EVENT_QUERY_KEYS } from '../events/admin/adminEventQueries';
 
 const MEMBERS_KEY = ['member', 'members'] as const;
+// A suspension or deletion frees seats, and an unverified account's application outlives it.
+const INVALIDATED_KEYS = [MEMBERS_KEY, CURRENT_MEMBER_KEY, APPLICATIONS_KEY, ...EVENT_QUERY_KEYS];
 
 export function useMembers(search: string): UseInfiniteQueryResult<Member[]> {
   return usePagedApiQuery({
@@ -20,10 +24,10 @@ export function useMembers(search: string): UseInfiniteQueryResult<Member[]> {
 export function useUpdateMember(memberId: string): ApiMutation<MemberChange> {
   return useApiMutation(
     (change) => memberClient.patch(`/admin/members/${memberId}`, change),
-    [MEMBERS_KEY, CURRENT_MEMBER_KEY],
+    INVALIDATED_KEYS,
   );
 }
 
 export function useDeleteMember(memberId: string): ApiMutation {
-  return useApiMutation(() => memberClient.delete(`/admin/members/${memberId}`), [MEMBERS_KEY]);
+  return useApiMutation(() => memberClient.delete(`/admin/members/${memberId}`), INVALIDATED_KEYS);
 }

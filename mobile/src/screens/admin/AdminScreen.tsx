@@ -1,10 +1,13 @@
+import { isAdmin } from '@atiya/core/rules/access';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 
+import { EmptyState } from '@/components/EmptyState';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useMember } from '@/state/sessionStore';
 
 const ADMIN_SECTIONS = [
   {
@@ -43,6 +46,20 @@ const ADMIN_SECTIONS = [
 
 export function AdminScreen(): ReactElement {
   const navigation = useNavigation();
+  const member = useMember();
+
+  // The role can be removed while this screen is open.
+  if (!isAdmin(member)) {
+    return (
+      <ScreenLayout eyebrow="Run the society" title="Admin">
+        <EmptyState
+          icon="lock-closed-outline"
+          title="For admins only"
+          message="You are no longer signed in as an admin."
+        />
+      </ScreenLayout>
+    );
+  }
 
   return (
     <ScreenLayout eyebrow="Run the society" title="Admin">

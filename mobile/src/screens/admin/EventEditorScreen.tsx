@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { QueryContent } from '@/components/QueryContent';
@@ -10,6 +10,7 @@ import {
   createNewEventValues,
   toEventFormValues,
 } from '@/features/events/admin/eventFormValues';
+import { useFirstDefined } from '@/hooks/useFirstDefined';
 
 /** Edits `eventId`, starts a new event from `duplicatedEventId`, or starts an empty one. */
 type Props = StaticScreenProps<{ eventId?: string; duplicatedEventId?: string }>;
@@ -18,18 +19,15 @@ export function EventEditorScreen({ route }: Props): ReactElement {
   const { eventId, duplicatedEventId } = route.params;
   const sourceId = eventId ?? duplicatedEventId;
   const sourceQuery = useAdminEvent(sourceId);
-  // Held in state, so that the form outlives a 401, which removes the query's data.
-  const [initialValues, setInitialValues] = useState(() =>
-    sourceId === undefined ? createNewEventValues(new Date()) : null,
-  );
+  // The form must outlive a 401, which removes the query's data.
+  const sourceEvent = useFirstDefined(sourceQuery.data);
 
-  if (initialValues !== null) return <EventForm eventId={eventId} initialValues={initialValues} />;
-
-  const source = sourceQuery.data;
-  if (source !== undefined) {
-    setInitialValues(
-      eventId ? toEventFormValues(source) : createDuplicateValues(source, new Date()),
-    );
+  if (sourceId === undefined) return <EventForm initialValues={createNewEventValues(new Date())} />;
+  if (sourceEvent !== undefined) {
+    const initialValues = eventId
+      ? toEventFormValues(sourceEvent)
+      : createDuplicateValues(sourceEvent, new Date());
+    return <EventForm eventId={eventId} initialValues={initialValues} />;
   }
   return (
     <ScreenLayout eyebrow="Event editor" title="Event">

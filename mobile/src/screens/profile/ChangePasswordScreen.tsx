@@ -6,18 +6,19 @@ import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { useForm } from '@/components/form/useForm';
 import { TextButton } from '@/components/TextButton';
 import { NewPasswordField, PasswordField } from '@/features/account/AccountFields';
-import { memberClient } from '@/services/apiClients';
+import { usePasswordChange } from '@/features/account/usePasswordRequests';
 import { useMember } from '@/state/sessionStore';
 import { showToast } from '@/state/toastStore';
 
 export function ChangePasswordScreen(): ReactElement {
   const navigation = useNavigation();
   const email = useMember()?.email ?? '';
+  const changePassword = usePasswordChange();
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
     schema: passwordChangeSchema,
     confirmsDiscard: false,
-    onSubmit: (passwords) => memberClient.put('/me/password', passwords),
+    onSubmit: changePassword,
     onSuccess() {
       showToast('Your password was changed');
       if (navigation.isFocused()) navigation.goBack();

@@ -7,10 +7,11 @@ import { AppText } from '@/components/AppText';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { useForm } from '@/components/form/useForm';
 import { NewPasswordField } from '@/features/account/AccountFields';
-import { requestResetCode, resetPassword } from '@/features/account/accountRequests';
+import { requestResetCode } from '@/features/account/accountRequests';
 import { CodeField } from '@/features/account/CodeField';
 import { ResendCodeButton } from '@/features/account/ResendCodeButton';
 import { useCloseAuthScreens } from '@/features/account/useCloseAuthScreens';
+import { usePasswordReset } from '@/features/account/usePasswordRequests';
 import { showToast } from '@/state/toastStore';
 
 type Props = StaticScreenProps<{ email: string }>;
@@ -18,6 +19,7 @@ type Props = StaticScreenProps<{ email: string }>;
 export function ResetPasswordScreen({ route }: Props): ReactElement {
   const { email } = route.params;
   const closeAuthScreens = useCloseAuthScreens();
+  const resetPassword = usePasswordReset();
   const form = useForm({
     initialValues: { email, code: '', password: '' },
     schema: passwordResetSchema,

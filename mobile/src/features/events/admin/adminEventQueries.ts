@@ -9,7 +9,7 @@ import { PUBLIC_EVENTS_KEY } from '../eventQueries';
 import { OWN_REGISTRATIONS_KEY } from '../registrationQueries';
 
 export const ADMIN_EVENTS_KEY = ['member', 'adminEvents'] as const;
-const INVALIDATED_KEYS = [ADMIN_EVENTS_KEY, PUBLIC_EVENTS_KEY, OWN_REGISTRATIONS_KEY];
+export const EVENT_QUERY_KEYS = [ADMIN_EVENTS_KEY, PUBLIC_EVENTS_KEY, OWN_REGISTRATIONS_KEY];
 
 /** `version` is null for an event that does not exist yet. */
 type EventSave = { id: string; version: number | null; input: EventInput };
@@ -36,16 +36,16 @@ export function useSaveEvent(): ApiMutation<EventSave, AdminEvent> {
       ? memberClient.post<AdminEvent>('/admin/events', { ...input, id })
       : memberClient.put<AdminEvent>(`/admin/events/${id}`, { ...input, version }));
     return response.data;
-  }, INVALIDATED_KEYS);
+  }, EVENT_QUERY_KEYS);
 }
 
 export function useCancelEvent(eventId: string): ApiMutation<{ reason: string }> {
   return useApiMutation(
     (input) => memberClient.post(`/admin/events/${eventId}/cancellation`, input),
-    INVALIDATED_KEYS,
+    EVENT_QUERY_KEYS,
   );
 }
 
 export function useDeleteEvent(): ApiMutation<string> {
-  return useApiMutation((id) => memberClient.delete(`/admin/events/${id}`), INVALIDATED_KEYS);
+  return useApiMutation((id) => memberClient.delete(`/admin/events/${id}`), EVENT_QUERY_KEYS);
 }

@@ -5,30 +5,19 @@ import { queryClient } from '@/services/queryClient';
 import { SESSION_STORAGE_KEY } from '@/services/sessionPersistence';
 import { countDrafts, useJournalDraftStore } from '@/state/journalDraftStore';
 
+import { refetchOnForeground } from '../support/refetchOnForeground';
 import {
   advanceTime,
   apiMock,
   renderApp,
-  setAppState,
   setNetworkConnected,
+  TEST_ADMIN,
   TEST_MEMBER,
-} from './support/renderApp';
+} from '../support/renderApp';
+import { fillFields, pressButton } from '../support/userActions';
 
 const UNVERIFIED_MEMBER = { ...TEST_MEMBER, emailVerified: false };
 const SESSION = { token: 'new-token', member: TEST_MEMBER };
-
-/** A dialog's button is rendered after the screen's button of the same name. */
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime(10);
-}
-
-async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-    await advanceTime(10);
-  }
-}
 
 async function submitNameChange() {
   const device = await renderApp('ChangeName', { member: TEST_MEMBER });
@@ -202,12 +191,9 @@ it('shows a suspension and whom to contact on return to the app', async () => {
   apiMock.onGet('/society').reply(200, { name: 'Society', contactEmail: 'society@example.org' });
   apiMock.onGet('/me').reply(200, TEST_MEMBER);
   await renderApp('Profile', { member: TEST_MEMBER });
-  await setAppState('background');
-  await advanceTime(60_000);
-
   apiMock.onGet('/me').reply(200, { ...TEST_MEMBER, status: 'suspended' });
-  await setAppState('active');
-  await advanceTime(10);
+
+  await refetchOnForeground();
 
   expect(screen.getByText(/suspended. Contact society@example.org/)).toBeOnTheScreen();
 });
@@ -238,7 +224,7 @@ it('imports a member list only when its preview is confirmed', async () => {
   const row = { rowNumber: 2, name: 'A', email: 'a@example.org', outcome: 'new' };
   apiMock.onPost(/member-import/).reply(200, { rows: [row] });
   await renderApp('Admin', {
-    member: { ...TEST_MEMBER, role: 'admin' },
+    member: TEST_ADMIN,
     device: { documentText: 'Name,Email\nA,a@example.org' },
   });
   await pressButton('Import a member list');
@@ -250,4 +236,31 @@ it('imports a member list only when its preview is confirmed', async () => {
   await pressButton('Import 1 member');
   expect(screen.getByText('Imported 1 new member')).toBeOnTheScreen();
   expect(screen.getByText('Run the society')).toBeOnTheScreen();
+});
+
+describe('an admin who is demoted while the app is open', () => {
+  function demoteAdmin() {
+    apiMock.onGet('/me').reply(200, { ...TEST_ADMIN, role: 'member' });
+    apiMock.onGet('/admin/members').reply(403, { code: 'FORBIDDEN', message: 'For admins' });
+    return refetchOnForeground();
+  }
+
+  it('loses the admin tools', async () => {
+    await renderApp('Admin', { member: TEST_ADMIN });
+
+    await demoteAdmin();
+
+    expect(screen.getByText('For admins only')).toBeOnTheScreen();
+  });
+
+  it('no longer sees the email addresses that were loaded', async () => {
+    const items = [{ ...TEST_MEMBER, id: 'member-2', email: 'other@example.org' }];
+    apiMock.onGet('/admin/members').reply(200, { items, nextCursor: null });
+    await renderApp('AdminMembers', { member: TEST_ADMIN });
+    const contactLine = screen.getByText(/other@example.org/);
+
+    await demoteAdmin();
+
+    expect(contactLine).not.toBeOnTheScreen();
+  });
 });

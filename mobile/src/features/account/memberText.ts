@@ -16,3 +16,9 @@ export function createMemberStats({ membershipNo, status, joinedAt }: Member): S
     { label: 'Joined', value: formatInstant(joinedAt, 'date', 'society') },
   ];
 }
+
+export function describeAccountDeletion({ emailVerified }: Member): string {
+  return emailVerified
+    ? 'This removes the membership with its registrations, photos, posts and journal. It cannot be undone, and joining again takes a new application.'
+    : 'This removes the login. The approved application stays, so the address can sign up again.';
+}
