@@ -69,7 +69,7 @@ test('Retry completes a password reset whose response was lost', async ({ app, b
   await app.getField('6-digit code').fill(await readEmailedCode(backend, email));
   await dropNextResponse(page, '**/auth/reset-password');
 
-  await app.getButton('Set password and sign in').click();
+  await app.getButton('Save and sign in').click();
   await app.getButton('Retry').click();
 
   await expect(app.getText('Your new password is set')).toBeVisible();

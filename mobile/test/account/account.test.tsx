@@ -126,7 +126,7 @@ describe('after a 401', () => {
     await pressButton('Forgot password');
     await pressButton('Send code');
     await fillFields({ '6-digit code': '012345', 'New password': 'the new password' });
-    await pressButton('Set password and sign in');
+    await pressButton('Save and sign in');
 
     expect(screen.getByDisplayValue('Unsaved Name')).toBeOnTheScreen();
   });

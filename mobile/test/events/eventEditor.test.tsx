@@ -101,3 +101,12 @@ it('fills the venue from a dark-sky spot, and shows the sky there', async () => 
   expect(screen.getByText('No Moon, dark from 17:51')).toBeOnTheScreen();
   expect(screen.getByText('Saving emails the change to 28 members.')).toBeOnTheScreen();
 });
+
+it('warns when a new venue keeps the coordinates of the old one', async () => {
+  mockSavedEvent({ venue: 'Ukhrul', lat: 25.1167, lng: 94.3667 });
+  await renderEditor({ eventId: 'event-1' });
+
+  await fillFields({ Venue: 'Society hall' });
+
+  expect(screen.getByText(/Directions still leads to Ukhrul/)).toBeOnTheScreen();
+});

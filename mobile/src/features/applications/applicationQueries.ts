@@ -8,14 +8,16 @@ import { memberClient } from '@/services/apiClients';
 
 export const APPLICATIONS_KEY = ['member', 'applications'] as const;
 
+/** A null `status` disables the query. */
 export function useApplications(
-  status: Application['status'],
+  status: Application['status'] | null,
   search = '',
 ): UseInfiniteQueryResult<Application[]> {
   return usePagedApiQuery({
     queryKey: [...APPLICATIONS_KEY, status, search],
     url: '/admin/applications',
     params: { status, search },
+isEnabled: status !== null,
   });
 }
 

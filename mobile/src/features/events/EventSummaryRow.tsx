@@ -15,7 +15,7 @@ import { findRegistration, useOwnRegistrations } from './registrationQueries';
 
 type Props = { event: SocietyEvent };
 
-/** Belongs inside a RowGroup. The badge moves below the text when the row is narrow. */
+/** Belongs inside a RowGroup. The badge moves below the text when both do not fit. */
 export function EventSummaryRow({ event }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
@@ -41,5 +41,5 @@ export function EventSummaryRow({ event }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, paddingVertical: 14 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

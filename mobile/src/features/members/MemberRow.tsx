@@ -1,12 +1,15 @@
 import type { Member } from '@atiya/core/schemas/member';
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/theme/tokens';
 
 import { formatContactLine } from './formatContactLine';
 import { MemberDialog } from './MemberDialog';
+import { PersonSummary } from './PersonSummary';
 
 type Props = { member: Member };
 
@@ -26,13 +29,15 @@ export function MemberRow({ member }: Props): ReactElement {
 
   return (
     <>
-      <ListRow
-        title={member.name}
-        subtitle={formatContactLine(member)}
-        trailing={renderBadge(member)}
-        onPress={openDialog}
-      />
+<Touchable onPress={openDialog} style={styles.row}>
+<PersonSummary name={member.name} details={formatContactLine(member)} badge={renderBadge(member)} />
+<Icon name="chevron-forward" size={18} />
+</Touchable>
       {isDialogOpen && <MemberDialog member={member} onDismiss={() => setIsDialogOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+});

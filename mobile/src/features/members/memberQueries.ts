@@ -13,11 +13,12 @@ const MEMBERS_KEY = ['member', 'members'] as const;
 // A suspension or deletion frees seats, and an unverified account's application outlives it.
 const INVALIDATED_KEYS = [MEMBERS_KEY, CURRENT_MEMBER_KEY, APPLICATIONS_KEY, ...EVENT_QUERY_KEYS];
 
-export function useMembers(search: string): UseInfiniteQueryResult<Member[]> {
+export function useMembers(search: string, isEnabled: boolean): UseInfiniteQueryResult<Member[]> {
   return usePagedApiQuery({
     queryKey: [...MEMBERS_KEY, search],
     url: '/admin/members',
     params: { search },
+isEnabled,
   });
 }
 

@@ -1,20 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { Application } from '@atiya/core/schemas/application';
+import type { Member } from '@atiya/core/schemas/member';
+import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { SearchField } from '@/components/SearchField';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { FilterChips } from '@/components/FilterChips';
 import { useApplications } from '@/features/applications/applicationQueries';
 import { DecidedApplicationRow } from '@/features/applications/DecidedApplicationRow';
 import { useMembers } from '@/features/members/memberQueries';
 import { MemberRow } from '@/features/members/MemberRow';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-
-type DecidedStatus = 'approved' | 'rejected';
-
-type ListProps = { search: string; emptyState: ReactElement; children: ReactNode };
-
-const LAYOUT_PROPS = { eyebrow: 'Admin', title: 'Members', isGrouped: true };
 
 const GROUP_OPTIONS = [
   { value: 'accounts', label: 'Members' },
@@ -28,46 +24,27 @@ const EMPTY_TITLES = {
   rejected: 'No rejected applications',
 };
 
-function AccountList({ search, ...listProps }: ListProps): ReactElement {
-  const query = useMembers(search);
-
-  return (
-    <ListScreenLayout
-      {...LAYOUT_PROPS}
-      {...listProps}
-      query={query}
-      items={query.data}
-      renderItem={(member) => <MemberRow member={member} />}
-    />
-  );
-}
-
-function ApplicationList({
-  status,
-  search,
-  ...listProps
-}: ListProps & { status: DecidedStatus }): ReactElement {
-  const query = useApplications(status, search);
-
-  return (
-    <ListScreenLayout
-      {...LAYOUT_PROPS}
-      {...listProps}
-      query={query}
-      items={query.data}
-      renderItem={(application) => <DecidedApplicationRow application={application} />}
-    />
-  );
+function renderRow(item: Member | Application): ReactElement {
+  return 'role' in item ? <MemberRow member={item} /> : <DecidedApplicationRow application={item} />;
 }
 
 export function AdminMembersScreen(): ReactElement {
-  const [group, setGroup] = useState<'accounts' | DecidedStatus>('accounts');
+  const [group, setGroup] = useState<keyof typeof EMPTY_TITLES>('accounts');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
+  const membersQuery = useMembers(search, group === 'accounts');
+  const applicationsQuery = useApplications(group === 'accounts' ? null : group, search);
+  const query = group === 'accounts' ? membersQuery : applicationsQuery;
 
-  const listProps: ListProps = {
-    search,
-    emptyState: search ? (
+  return (
+    <ListScreenLayout
+      eyebrow="Admin"
+      title="Members"
+      isGrouped
+      query={query}
+      items={query.data}
+      renderItem={renderRow}
+      emptyState={search ? (
       <EmptyState
         icon="search-outline"
         title="Nobody matches"
@@ -75,19 +52,10 @@ export function AdminMembersScreen(): ReactElement {
       />
     ) : (
       <EmptyState icon="people-outline" title={EMPTY_TITLES[group]} />
-    ),
-    children: (
-      <>
-        <SearchField
-          placeholder="Name, email or number"
-          value={searchText}
-          onChange={setSearchText}
-        />
-        <SegmentedControl options={GROUP_OPTIONS} value={group} onChange={setGroup} />
-      </>
-    ),
-  };
-
-  if (group === 'accounts') return <AccountList {...listProps} />;
-  return <ApplicationList status={group} {...listProps} />;
+    )}
+    >
+      <SearchField placeholder="Name, email or number" value={searchText} onChange={setSearchText} />
+      <FilterChips options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+    </ListScreenLayout>
+  );
 }

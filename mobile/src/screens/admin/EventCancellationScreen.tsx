@@ -1,5 +1,5 @@
 import { eventCancellationSchema } from '@atiya/core/schemas/event';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
@@ -7,23 +7,20 @@ import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
 import { Notice } from '@/components/Notice';
 import { useAdminEvent, useCancelEvent } from '@/features/events/admin/adminEventQueries';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { formatCount } from '@/utils/formatCount';
 
 type Props = StaticScreenProps<{ eventId: string }>;
 
 export function EventCancellationScreen({ route }: Props): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const event = useAdminEvent(route.params.eventId).data;
   const cancelEvent = useCancelEvent(route.params.eventId);
   const form = useForm({
     initialValues: { reason: '' },
     schema: eventCancellationSchema,
     onSubmit: cancelEvent.submit,
-    onSuccess() {
-      showToast('The event is cancelled');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen('The event is cancelled'),
   });
   const recipients = event && formatCount(event.registeredCount + event.waitingCount, 'member');
 

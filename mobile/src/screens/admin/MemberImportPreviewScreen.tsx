@@ -8,11 +8,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
-import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { StatRow } from '@/components/StatRow';
 import { useImportMembers } from '@/features/applications/applicationQueries';
 import { formatContactLine } from '@/features/members/formatContactLine';
+import { PersonSummary } from '@/features/members/PersonSummary';
 import { showToast } from '@/state/toastStore';
 import { formatCount } from '@/utils/formatCount';
 
@@ -54,10 +54,10 @@ export function MemberImportPreviewScreen({ route }: Props): ReactElement {
       isGrouped
       items={items}
       renderItem={(item) => (
-        <ListRow
-          title={`Row ${item.rowNumber}: ${item.name || 'no name'}`}
-          subtitle={[formatContactLine(item), item.reason].filter(Boolean).join('\n')}
-          trailing={<Badge {...item.badge} />}
+        <PersonSummary
+ name={`Row ${item.rowNumber}: ${item.name || 'no name'}`}
+          details={[formatContactLine(item), item.reason].filter(Boolean).join('\n')}
+          badge={<Badge {...item.badge} />}
         />
       )}
       emptyState={<EmptyState icon="document-outline" title="This list has no rows" />}

@@ -1,5 +1,4 @@
 import { nameChangeSchema } from '@atiya/core/schemas/member';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
@@ -7,18 +6,15 @@ import { useForm } from '@/components/form/useForm';
 import { NameField } from '@/features/account/AccountFields';
 import { changeName } from '@/features/account/accountRequests';
 import { useMember } from '@/state/sessionStore';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 export function ChangeNameScreen(): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useForm({
     initialValues: { name: useMember()?.name ?? '' },
     schema: nameChangeSchema,
     onSubmit: ({ name }) => changeName(name),
-    onSuccess() {
-      showToast('Your name was changed');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen('Your name was changed'),
   });
 
   return (

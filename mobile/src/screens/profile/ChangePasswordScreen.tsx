@@ -8,10 +8,11 @@ import { TextButton } from '@/components/TextButton';
 import { NewPasswordField, PasswordField } from '@/features/account/AccountFields';
 import { usePasswordChange } from '@/features/account/usePasswordRequests';
 import { useMember } from '@/state/sessionStore';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 export function ChangePasswordScreen(): ReactElement {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const email = useMember()?.email ?? '';
   const changePassword = usePasswordChange();
   const form = useForm({
@@ -19,10 +20,7 @@ export function ChangePasswordScreen(): ReactElement {
     schema: passwordChangeSchema,
     confirmsDiscard: false,
     onSubmit: changePassword,
-    onSuccess() {
-      showToast('Your password was changed');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen('Your password was changed'),
   });
 
   return (

@@ -37,7 +37,7 @@ export function ResetPasswordScreen({ route }: Props): ReactElement {
       eyebrow="Your account"
       title="Reset password"
       subtitle={`If ${email} has an account, a code is on its way.`}
-      submitLabel="Set password and sign in"
+      submitLabel="Save and sign in"
     >
       <CodeField />
       <NewPasswordField label="New password" submitsForm />

@@ -6,14 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FilterChips } from '@/components/FilterChips';
 import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
 import { spacing } from '@/theme/tokens';
 
 import { useSpots } from '../../spots/useSpots';
 import type { EventFormValues } from './eventFormValues';
 
 export function EventVenueFields(): ReactElement {
-  const { values, setValues } = useFormikContext<EventFormValues>();
+  const { values, initialValues, setValues } = useFormikContext<EventFormValues>();
   const spots = useSpots().data ?? [];
+  const hasPreviousCoordinates =
+    values.venue.trim() !== initialValues.venue &&
+    values.lat !== '' &&
+    values.lat === initialValues.lat &&
+    values.lng === initialValues.lng;
 
   function fillFromSpot(spot: Spot | undefined): void {
     if (spot === undefined) return;
@@ -54,6 +60,14 @@ export function EventVenueFields(): ReactElement {
           />
         </View>
       </View>
+      {hasPreviousCoordinates && (
+        <Notice
+          tone="accent"
+          icon="location-outline"
+          message={`With these coordinates, Directions still leads to ${initialValues.venue}.`}
+          action={{ label: 'Clear', onPress: () => void setValues({ ...values, lat: '', lng: '' }) }}
+        />
+      )}
     </>
   );
 }
