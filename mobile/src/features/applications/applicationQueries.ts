@@ -17,7 +17,7 @@ export function useApplications(
     queryKey: [...APPLICATIONS_KEY, status, search],
     url: '/admin/applications',
     params: { status, search },
-isEnabled: status !== null,
+    isEnabled: status !== null,
   });
 }
 

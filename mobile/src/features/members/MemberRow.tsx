@@ -29,10 +29,14 @@ export function MemberRow({ member }: Props): ReactElement {
 
   return (
     <>
-<Touchable onPress={openDialog} style={styles.row}>
-<PersonSummary name={member.name} details={formatContactLine(member)} badge={renderBadge(member)} />
-<Icon name="chevron-forward" size={18} />
-</Touchable>
+      <Touchable onPress={openDialog} style={styles.row}>
+        <PersonSummary
+          name={member.name}
+          details={formatContactLine(member)}
+          badge={renderBadge(member)}
+        />
+        <Icon name="chevron-forward" size={18} />
+      </Touchable>
       {isDialogOpen && <MemberDialog member={member} onDismiss={() => setIsDialogOpen(false)} />}
     </>
   );

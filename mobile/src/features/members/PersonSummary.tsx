@@ -23,6 +23,11 @@ export function PersonSummary({ name, details, badge }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: spacing.medium },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+  },
   name: { flexShrink: 1 },
 });

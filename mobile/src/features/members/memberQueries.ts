@@ -18,7 +18,7 @@ export function useMembers(search: string, isEnabled: boolean): UseInfiniteQuery
     queryKey: [...MEMBERS_KEY, search],
     url: '/admin/members',
     params: { search },
-isEnabled,
+    isEnabled,
   });
 }
 

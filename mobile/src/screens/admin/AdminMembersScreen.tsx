@@ -25,7 +25,11 @@ const EMPTY_TITLES = {
 };
 
 function renderRow(item: Member | Application): ReactElement {
-  return 'role' in item ? <MemberRow member={item} /> : <DecidedApplicationRow application={item} />;
+  return 'role' in item ? (
+    <MemberRow member={item} />
+  ) : (
+    <DecidedApplicationRow application={item} />
+  );
 }
 
 export function AdminMembersScreen(): ReactElement {
@@ -44,17 +48,23 @@ export function AdminMembersScreen(): ReactElement {
       query={query}
       items={query.data}
       renderItem={renderRow}
-      emptyState={search ? (
-      <EmptyState
-        icon="search-outline"
-        title="Nobody matches"
-        message="Try another spelling, or another of the three lists."
-      />
-    ) : (
-      <EmptyState icon="people-outline" title={EMPTY_TITLES[group]} />
-    )}
+      emptyState={
+        search ? (
+          <EmptyState
+            icon="search-outline"
+            title="Nobody matches"
+            message="Try another spelling, or another of the three lists."
+          />
+        ) : (
+          <EmptyState icon="people-outline" title={EMPTY_TITLES[group]} />
+        )
+      }
     >
-      <SearchField placeholder="Name, email or number" value={searchText} onChange={setSearchText} />
+      <SearchField
+        placeholder="Name, email or number"
+        value={searchText}
+        onChange={setSearchText}
+      />
       <FilterChips options={GROUP_OPTIONS} value={group} onChange={setGroup} />
     </ListScreenLayout>
   );

@@ -55,7 +55,7 @@ export function MemberImportPreviewScreen({ route }: Props): ReactElement {
       items={items}
       renderItem={(item) => (
         <PersonSummary
- name={`Row ${item.rowNumber}: ${item.name || 'no name'}`}
+          name={`Row ${item.rowNumber}: ${item.name || 'no name'}`}
           details={[formatContactLine(item), item.reason].filter(Boolean).join('\n')}
           badge={<Badge {...item.badge} />}
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FilterChips } from '@/components/FilterChips';
+import { CoordinateField } from '@/components/form/CoordinateField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { spacing } from '@/theme/tokens';
@@ -43,21 +44,10 @@ export function EventVenueFields(): ReactElement {
       )}
       <View style={styles.row}>
         <View style={styles.column}>
-          <TextField
-            name="lat"
-            label="Latitude"
-            placeholder="Optional"
-            keyboardType="numbers-and-punctuation"
-            nextField="lng"
-          />
+          <CoordinateField name="lat" label="Latitude" placeholder="Optional" nextField="lng" />
         </View>
         <View style={styles.column}>
-          <TextField
-            name="lng"
-            label="Longitude"
-            placeholder="Optional"
-            keyboardType="numbers-and-punctuation"
-          />
+          <CoordinateField name="lng" label="Longitude" placeholder="Optional" />
         </View>
       </View>
       {hasPreviousCoordinates && (
@@ -65,7 +55,10 @@ export function EventVenueFields(): ReactElement {
           tone="accent"
           icon="location-outline"
           message={`With these coordinates, Directions still leads to ${initialValues.venue}.`}
-          action={{ label: 'Clear', onPress: () => void setValues({ ...values, lat: '', lng: '' }) }}
+          action={{
+            label: 'Clear',
+            onPress: () => void setValues({ ...values, lat: '', lng: '' }),
+          }}
         />
       )}
     </>
