@@ -1,6 +1,7 @@
 import type { Page } from '@atiya/core/schemas/page';
 import { NavigationContext } from '@react-navigation/native';
 import {
+  hashKey,
   type InfiniteData,
   type QueryKey,
   useInfiniteQuery,
@@ -8,9 +9,10 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect } from 'react';
 
 import { memberClient, publicClient } from '@/services/apiClients';
+import { getPagedStaleTimeMs } from '@/services/pagedQueries';
 import { queryClient } from '@/services/queryClient';
 import { useSessionStore } from '@/state/sessionStore';
 
@@ -33,6 +35,13 @@ async function fetchData<Data>(
   return response.data;
 }
 
+function refetchIfStale(queryHash: string): void {
+  void queryClient.refetchQueries(
+    { predicate: (query) => query.queryHash === queryHash, stale: true },
+    { cancelRefetch: false },
+  );
+}
+
 /** Returns the options that both hooks share, and refetches stale data when the screen regains focus. */
 function useQueryOptions({ queryKey, isPersisted, isEnabled = true }: ApiQuery): {
   queryKey: QueryKey;
@@ -45,13 +54,12 @@ function useQueryOptions({ queryKey, isPersisted, isEnabled = true }: ApiQuery):
     isMemberQuery ? state.session?.member.id : undefined,
   );
 
-  const refetchIfStale = useEffectEvent(() => {
-    void queryClient.refetchQueries(
-      { queryKey, exact: true, stale: true },
-      { cancelRefetch: false },
-    );
-  });
-  useEffect(() => navigation?.addListener('focus', () => refetchIfStale()), [navigation]);
+  // Not useEffectEvent: React 19.2 never updates its callback inside a memo component.
+  const queryHash = hashKey(queryKey);
+  useEffect(
+    () => navigation?.addListener('focus', () => refetchIfStale(queryHash)),
+    [navigation, queryHash],
+  );
 
   return {
     queryKey,
@@ -75,6 +83,7 @@ export function usePagedApiQuery<Item>(query: ApiQuery): UseInfiniteQueryResult<
     queryFn: ({ pageParam }) => fetchData<Page<Item>>(query, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    staleTime: ({ state }) => getPagedStaleTimeMs(state.data),
     select: flattenPages<Item>,
   });
 }

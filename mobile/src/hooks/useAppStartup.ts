@@ -1,15 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import { setApiUrl } from '@/services/apiClients';
 import { refreshNetworkState, watchConnectivity } from '@/services/connectivity';
-import { persistenceOptions } from '@/services/queryClient';
+import { watchPagedQueries } from '@/services/pagedQueries';
+import { restoreQueries, watchPersistedQueries } from '@/services/queryPersistence';
 import { clearMemberQueries, restoreSession, watchSession } from '@/services/sessionPersistence';
 import { restorePersistedStores } from '@/state/createPersistedStore';
 import { useSessionStore } from '@/state/sessionStore';
@@ -20,10 +17,10 @@ async function restoreDeviceState(adapters: DeviceAdapters): Promise<void> {
   await Promise.allSettled([
     restoreSession(adapters),
     restorePersistedStores(),
-    persistQueryClientRestore(persistenceOptions),
+    restoreQueries(),
     refreshNetworkState(),
   ]);
-  // The app may have been closed between a sign-out and the next write of the cache.
+  // The saved session can be missing or unreadable while its member's queries are still saved.
   if (useSessionStore.getState().session === null) clearMemberQueries();
 }
 
@@ -32,6 +29,8 @@ export function useAppStartup(adapters: DeviceAdapters, apiUrl: string): boolean
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const [isRestored, setIsRestored] = useState(false);
 
+  useEffect(() => watchPersistedQueries(), []);
+
   useEffect(() => {
     setApiUrl(apiUrl);
     void restoreDeviceState(adapters).then(() => setIsRestored(true));
@@ -39,11 +38,7 @@ export function useAppStartup(adapters: DeviceAdapters, apiUrl: string): boolean
 
   useEffect(() => {
     if (!isRestored) return;
-    const unsubscribeCallbacks = [
-      watchConnectivity(),
-      watchSession(adapters),
-      persistQueryClientSubscribe(persistenceOptions),
-    ];
+    const unsubscribeCallbacks = [watchConnectivity(), watchSession(adapters), watchPagedQueries()];
     return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   }, [adapters, isRestored]);
 

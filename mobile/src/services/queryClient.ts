@@ -1,7 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import { isRetryableError } from './ApiError';
 
@@ -15,10 +12,12 @@ declare module '@tanstack/react-query' {
   }
 }
 
+export const STALE_TIME_MS = 30_000;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      staleTime: 30_000,
+      staleTime: STALE_TIME_MS,
       // Garbage collection would also remove a query from the device's offline copy.
       gcTime: Infinity,
       retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
@@ -27,19 +26,6 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
-
-export const persistenceOptions: PersistQueryClientOptions = {
-  queryClient,
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'atiya.queries' }),
-  // Increment when the shape of a persisted response changes.
-  buster: '1',
-  maxAge: Infinity,
-  dehydrateOptions: {
-    // A query whose refetch failed has status `error`, and must keep its data.
-    shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.isPersisted === true && state.data !== undefined,
-  },
-};
 
 /** Pull to refresh for a screen whose sections each have their own query. */
 export function refetchServerQueries(): Promise<void> {

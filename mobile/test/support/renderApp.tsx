@@ -48,7 +48,7 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup();
   queryClient.clear();
-  // Lets the throttled cache write finish before the storage is cleared.
+  // Lets pending requests and storage writes finish before the storage is cleared.
   await jest.advanceTimersByTimeAsync(2000);
   await AsyncStorage.clear();
   apiMock.reset();
@@ -76,6 +76,12 @@ export async function renderApp(screenName, { params, member, device, adapters }
   await advanceTime(10);
   await advanceTime(10);
   return fakeDevice.state;
+}
+
+/** Returns every key and value in AsyncStorage as one string. */
+export async function readStoredText() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return entries.flat().join('\n');
 }
 
 export async function setNetworkConnected(isConnected) {
