@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 import { calendarAdapter } from './calendar';
@@ -10,13 +9,14 @@ import { fileAdapter } from './files';
 import { locationAdapter } from './location';
 import { NativeMap } from './NativeMap';
 import { reminderAdapter } from './reminders';
+import { secureStoreAdapter } from './secureStore';
 import { shareAdapter } from './share';
 
 // Mounting a Google map without a key crashes the app. iOS uses Apple Maps, which needs none.
 const canMountMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
 
 export const expoAdapters: DeviceAdapters = {
-  secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+  secureStore: secureStoreAdapter,
   location: locationAdapter,
   compass: compassAdapter,
   calendar: calendarAdapter,
