@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationDialog } from '@/components/root/ConfirmationDialog';
+import { DialogUnderlay } from '@/components/root/DialogUnderlay';
 import { ErrorFallback } from '@/components/root/ErrorFallback';
 import { RedModeOverlay } from '@/components/root/RedModeOverlay';
 import { ThemeProvider } from '@/components/root/ThemeProvider';
@@ -39,7 +40,9 @@ export function App({ adapters, apiUrl, initialNavigationState }: Props): ReactE
             <QueryClientProvider client={queryClient}>
               <ThemeProvider>
                 <ErrorBoundary FallbackComponent={ErrorFallback}>
-                  <AppNavigation initialState={initialNavigationState} />
+                  <DialogUnderlay>
+                    <AppNavigation initialState={initialNavigationState} />
+                  </DialogUnderlay>
                   <BackgroundSync />
                 </ErrorBoundary>
                 <ConfirmationDialog />

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { registerOpenDialog } from '@/state/dialogStore';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -13,6 +14,11 @@ type Props = { title: string; onDismiss: () => void; children: ReactNode };
  * React Native's own Modal opens a window that red mode would not cover.
  */
 export function AppDialog({ title, onDismiss, children }: Props): ReactElement {
+  useEffect(() => {
+    Keyboard.dismiss();
+    return registerOpenDialog();
+  }, []);
+
   return (
     <Portal>
       <Modal

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useSettingsStore } from '@/state/settingsStore';
@@ -11,6 +11,7 @@ const MEETEI_MAYEK_RUN = /([\uAAE0-\uAAFF\uABC0-\uABFF]+)/;
 
 /** The Latin fonts have no Meetei Mayek glyphs, and older phones have no fallback for them. */
 function applyScriptFonts(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return Children.map(children, applyScriptFonts);
   if (typeof children !== 'string' || !MEETEI_MAYEK_RUN.test(children)) return children;
   return children.split(MEETEI_MAYEK_RUN).map((run, index) =>
     MEETEI_MAYEK_RUN.test(run) ? (

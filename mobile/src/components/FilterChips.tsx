@@ -11,6 +11,7 @@ export function FilterChips<Value>(props: ChoiceProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.content}

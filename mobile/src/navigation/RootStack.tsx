@@ -33,7 +33,11 @@ export const RootStack = createNativeStackNavigator({
     headerTitleAlign: 'center',
     headerTintColor: colors.text,
     headerBackButtonDisplayMode: 'minimal',
-    // iOS draws a round back button of its own.
+    // iOS 26 would draw a glass capsule around header actions, which have their own background.
+    headerRightBackgroundVisible: false,
+    // iOS 26 would treat any rightward drag, on a slider or a photo too, as the back gesture.
+    fullScreenGestureEnabled: false,
+    // iOS draws a back button of its own.
     headerLeft: Platform.OS === 'ios' ? undefined : () => <BackButton />,
   },
   screens: {

@@ -39,7 +39,6 @@ export const TabNavigator = createBottomTabNavigator({
     tabBarActiveTintColor: colors.highlight,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarAllowFontScaling: false,
-    tabBarHideOnKeyboard: true,
     tabBarLabelPosition: 'below-icon',
     tabBarStyle: styles.bar,
     tabBarLabelStyle: styles.label,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
+import { useFieldFrameRef } from './FieldFrameRegistry';
 
 export type FieldProps = { name: string; label: string; hint?: string };
 
@@ -19,9 +20,10 @@ export function useFieldError(name: string): string | undefined {
 
 export function FieldFrame({ name, label, hint, children }: Props): ReactElement {
   const error = useFieldError(name);
+  const frameRef = useFieldFrameRef(name);
 
   return (
-    <View style={fieldStyles.frame}>
+    <View ref={frameRef} style={fieldStyles.frame}>
       <AppText variant="smallLabel" color="bodyText">
         {label}
       </AppText>

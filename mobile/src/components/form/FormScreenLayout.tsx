@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ScreenFrameOptions } from '../layout/ScreenFrame';
 import type { ScreenHeadingProps } from '../layout/ScreenHeading';
 import { ScreenLayout } from '../layout/ScreenLayout';
+import { FieldFrameRegistryContext } from './FieldFrameRegistry';
 import { FormProvider } from './FormProvider';
 import { SubmitControls, type SubmitControlsProps } from './SubmitControls';
+import { useScrollToError } from './useScrollToError';
 
 type Props<Values> = ScreenHeadingProps &
   ScreenFrameOptions &
@@ -17,12 +19,16 @@ export function FormScreenLayout<Values>({
   isSubmitDisabled,
   recoveryAction,
   footer,
+  children,
   ...layoutProps
 }: Props<Values>): ReactElement {
+  const { fieldFrames, ...scrollRefs } = useScrollToError(form);
+
   return (
     <FormProvider form={form}>
       <ScreenLayout
         {...layoutProps}
+        {...scrollRefs}
         footer={
           <>
             {footer}
@@ -34,7 +40,9 @@ export function FormScreenLayout<Values>({
             />
           </>
         }
-      />
+      >
+        <FieldFrameRegistryContext value={fieldFrames}>{children}</FieldFrameRegistryContext>
+      </ScreenLayout>
     </FormProvider>
   );
 }

@@ -1,20 +1,22 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { SwitchRow } from '../SwitchRow';
 import { type FieldProps, useFieldError } from './FieldFrame';
+import { useFieldFrameRef } from './FieldFrameRegistry';
 
 /** Belongs inside a RowGroup. */
 export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
   const [{ value }, , { setValue }] = useField<boolean>(name);
   const error = useFieldError(name);
+  const frameRef = useFieldFrameRef(name);
 
   return (
-    <>
+    <View ref={frameRef}>
       <SwitchRow
         title={label}
         subtitle={hint}
@@ -26,7 +28,7 @@ export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
           {error}
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 

@@ -1,10 +1,8 @@
 import { useField, useFormikContext } from 'formik';
 import { type ReactElement, use, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 
-import { colors, spacing } from '@/theme/tokens';
-import { fontFamilies } from '@/theme/typography';
-
+import { AppTextInput } from '../AppTextInput';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps, fieldStyles, useFieldError } from './FieldFrame';
@@ -49,7 +47,7 @@ export function TextField({
           error !== undefined && fieldStyles.invalidBox,
         ]}
       >
-        <TextInput
+        <AppTextInput
           ref={(input) => void textInputs?.set(name, input)}
           aria-label={label}
           value={value}
@@ -62,11 +60,10 @@ export function TextField({
           onSubmitEditing={handleReturnKey}
           {...(nextField !== undefined && { returnKeyType: 'next', submitBehavior: 'submit' })}
           {...(submitsForm && { returnKeyType: 'go' })}
+          // A revealed password is an ordinary input, which the keyboard would capitalise and learn.
+          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           secureTextEntry={secureTextEntry && !isRevealed}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          style={[inputProps.multiline && styles.multilineInput, style]}
           {...inputProps}
         />
         {secureTextEntry && (
@@ -84,18 +81,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // The box's border shows the focus, in place of an outline.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    padding: spacing.medium,
-    fontFamily: fontFamilies.regular,
-    fontSize: 16,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
   multilineInput: { minHeight: 132, maxHeight: 280, textAlignVertical: 'top' },
   revealButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { colors, spacing } from '@/theme/tokens';
 import { Notice } from '../Notice';
 import { QueryContent, type QueryState } from '../QueryContent';
 import { GroupedRow } from './GroupedRow';
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { ScreenFrame, type ScreenFrameOptions } from './ScreenFrame';
 import { ScreenHeading, type ScreenHeadingProps } from './ScreenHeading';
 import { useCollapsingTitle } from './useCollapsingTitle';
@@ -111,6 +112,7 @@ export function ListScreenLayout<Item extends { id: string }>({
                 action={{ label: 'Retry', onPress: loadNextPage }}
               />
             )}
+            <KeyboardSpacer />
           </>
         }
       />

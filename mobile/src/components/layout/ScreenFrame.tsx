@@ -2,14 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '@/theme/tokens';
-
+import { BottomBar } from './BottomBar';
 import { NightBackground } from './NightBackground';
-import { OfflineBanner } from './OfflineBanner';
 
 export type ScreenFrameOptions = {
   /** Shown at the right of the native header. Not for tabs. */
@@ -21,7 +18,7 @@ export type ScreenFrameOptions = {
 type Props = ScreenFrameOptions & {
   /** Lets the content start behind the header and the status bar. */
   isBehindHeader?: boolean;
-  onFooterLayout?: (event: LayoutChangeEvent) => void;
+  onFooterHeightChange?: (height: number) => void;
   children: ReactNode;
 };
 
@@ -34,7 +31,7 @@ export function ScreenFrame({
   headerAction,
   footer,
   isBehindHeader = false,
-  onFooterLayout,
+  onFooterHeightChange,
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -42,7 +39,6 @@ export function ScreenFrame({
   const headerHeight = useHeaderHeight();
   const isTabScreen = useIsTabScreen();
   const topInset = isTabScreen ? insets.top : headerHeight;
-  const bottomInset = isTabScreen ? 0 : insets.bottom;
 
   useLayoutEffect(() => {
     navigation.setOptions({ headerRight: headerAction ? () => headerAction : undefined });
@@ -52,25 +48,11 @@ export function ScreenFrame({
     <View style={[styles.screen, !isBehindHeader && { paddingTop: topInset }]}>
       <NightBackground />
       <View style={styles.screen}>{children}</View>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>
-        <View
-          onLayout={onFooterLayout}
-          style={[{ paddingBottom: bottomInset }, Boolean(footer) && styles.bottomBar]}
-        >
-          <OfflineBanner />
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardStickyView>
+      <BottomBar footer={footer} onHeightChange={onFooterHeightChange} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  bottomBar: { borderTopWidth: 1, borderTopColor: colors.accentFill, backgroundColor: colors.bar },
-  footer: {
-    gap: spacing.small,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.medium,
-  },
 });

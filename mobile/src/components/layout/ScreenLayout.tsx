@@ -1,6 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/tokens';
 
@@ -16,8 +19,13 @@ type Props = ScreenHeadingProps &
     /** Replaces the standard heading. */
     heading?: ReactNode;
     onRefresh?: () => Promise<unknown>;
+    scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+    contentRef?: Ref<View>;
     children: ReactNode;
   };
+
+/** Leaves room below the caret for the field's padding and a line of its hint or error. */
+const CARET_CLEARANCE = 48;
 
 /** A scrolling screen. Its children are spaced evenly, and a focused field stays above the keyboard. */
 export function ScreenLayout({
@@ -26,6 +34,8 @@ export function ScreenLayout({
   headerAction,
   footer,
   onRefresh,
+  scrollViewRef,
+  contentRef,
   children,
   ...headingProps
 }: Props): ReactElement {
@@ -38,18 +48,19 @@ export function ScreenLayout({
       headerAction={headerAction}
       footer={footer}
       isBehindHeader={Boolean(hero)}
-      onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      onFooterHeightChange={setFooterHeight}
     >
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         testID="screen-scroll-view"
-        bottomOffset={footerHeight + spacing.large}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onScroll={handleScroll}
         scrollEventThrottle={16}
       >
         {hero}
-        <View style={styles.content}>
+        <View ref={contentRef} style={styles.content}>
           {heading ?? <ScreenHeading {...headingProps} />}
           {children}
         </View>

@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useConfirmationStore } from '@/state/confirmationStore';
 
@@ -13,11 +12,6 @@ function closeDialog(): void {
 
 export function ConfirmationDialog(): ReactElement | null {
   const confirmation = useConfirmationStore((state) => state.confirmation);
-
-  useEffect(() => {
-    if (confirmation !== null) Keyboard.dismiss();
-  }, [confirmation]);
-
   if (confirmation === null) return null;
   const {
     title,

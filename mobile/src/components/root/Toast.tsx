@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
+import { useBottomBarStore } from '@/state/bottomBarStore';
 import { useToastStore } from '@/state/toastStore';
 import { radii } from '@/theme/tokens';
 
@@ -10,6 +12,14 @@ const ACTION_TOAST_DURATION_MS = 10_000;
 
 export function Toast(): ReactElement {
   const { id, message, action, isVisible } = useToastStore();
+  const bottomBar = useBottomBarStore();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottom = bottomBar.height + Math.max(bottomBar.bottomOffset, keyboardHeight);
+
+  useEffect(() => {
+    // Snackbar is a live region, which only Android announces.
+    if (isVisible && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [id, isVisible, message]);
 
   return (
     <Snackbar
@@ -20,7 +30,8 @@ export function Toast(): ReactElement {
       onDismiss={() =>
         useToastStore.setState((state) => (state.id === id ? { isVisible: false } : state))
       }
-      wrapperStyle={styles.wrapper}
+      maxFontSizeMultiplier={2}
+      wrapperStyle={{ bottom, paddingBottom: 0 }}
       style={styles.toast}
     >
       {message}
@@ -29,7 +40,5 @@ export function Toast(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Clears the tab bar and a screen's footer.
-  wrapper: { bottom: 80 },
   toast: { borderRadius: radii.button },
 });
