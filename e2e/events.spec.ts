@@ -121,7 +121,7 @@ test('an event that was only listed is readable after a restart with no server',
   await app.open('Events', { member });
   await page.waitForFunction(() =>
     ['An evening talk.', 'waitingPosition'].every((text) =>
-      localStorage.getItem('atiya.queries')?.includes(text),
+      Object.values(localStorage).join().includes(text),
     ),
   );
 

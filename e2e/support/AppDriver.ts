@@ -33,7 +33,9 @@ export class AppDriver {
       await this.page.goto(`${this.previewUrl}/metadata.json`);
       await this.page.evaluate(
         (session) => {
-          localStorage.removeItem('atiya.queries');
+          for (const key of Object.keys(localStorage)) {
+            if (key.startsWith('atiya.query.')) localStorage.removeItem(key);
+          }
           localStorage.setItem('atiya.session', JSON.stringify(session));
         },
         { token, member: memberFields },

@@ -1,12 +1,11 @@
-import { dehydrate } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { persistenceOptions, queryClient } from '@/services/queryClient';
 import { useSettingsStore } from '@/state/settingsStore';
 
 import {
   advanceTime,
   apiMock,
+  readStoredText,
   renderApp,
   setNetworkConnected,
   TEST_MEMBER,
@@ -29,10 +28,6 @@ function mockForecast(fetchedAt = '2027-01-14T14:10:00Z') {
 async function setLocationFix(lastCoordinates) {
   await act(async () => useSettingsStore.setState({ lastCoordinates }));
   await advanceTime(2000);
-}
-
-function serializePersistedQueries() {
-  return JSON.stringify(dehydrate(queryClient, persistenceOptions.dehydrateOptions));
 }
 
 describe('the Conditions card', () => {
@@ -99,11 +94,11 @@ describe('the Conditions card', () => {
     mockForecast();
     await renderApp('Sky');
     await setLocationFix(MOIRANG);
-    expect(serializePersistedQueries()).toContain('93.78');
+    expect(await readStoredText()).toContain('93.78');
 
     await setLocationFix(nextFix);
 
-    expect(serializePersistedQueries()).not.toContain('93.78');
+    expect(await readStoredText()).not.toContain('93.78');
   });
 });
 

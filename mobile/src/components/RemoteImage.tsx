@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getAuthorizationHeader, resolveApiUrl } from '@/services/apiClients';
@@ -16,6 +17,7 @@ export function RemoteImage({
   path,
   isPrivate = false,
   style,
+  onError,
   ...imageProps
 }: Props): ReactElement {
   const authorization = isPrivate ? getAuthorizationHeader() : undefined;
@@ -23,10 +25,24 @@ export function RemoteImage({
     () => ({ uri: resolveApiUrl(path), headers: authorization ? { authorization } : undefined }),
     [path, authorization],
   );
+  const [attempt, setAttempt] = useState({ index: 0, hasFailed: false });
+
+  // expo-image never repeats a failed request, so the image is remounted on reconnection.
+  useEffect(() => {
+    if (!attempt.hasFailed) return;
+    return onlineManager.subscribe((isOnline) => {
+      if (isOnline) setAttempt({ index: attempt.index + 1, hasFailed: false });
+    });
+  }, [attempt]);
 
   return (
     <Image
+      key={attempt.index}
       source={source}
+      onError={(event) => {
+        setAttempt({ index: attempt.index, hasFailed: true });
+        onError?.(event);
+      }}
       cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
       style={[styles.image, style]}
       {...imageProps}

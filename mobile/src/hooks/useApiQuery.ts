@@ -43,7 +43,7 @@ function refetchIfStale(queryHash: string): void {
 }
 
 /** Returns the options that both hooks share, and refetches stale data when the screen regains focus. */
-function useQueryOptions({ queryKey, isPersisted, isEnabled = true }: ApiQuery): {
+export function useQueryOptions({ queryKey, isPersisted, isEnabled = true }: ApiQuery): {
   queryKey: QueryKey;
   enabled: boolean;
   meta: { isPersisted?: boolean };
@@ -77,11 +77,13 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** For a route that is paginated by cursor. `data` holds the items of every loaded page. */
-export function usePagedApiQuery<Item>(query: ApiQuery): UseInfiniteQueryResult<Item[]> {
+export function usePagedApiQuery<Item>(
+  query: ApiQuery & { initialCursor?: string },
+): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     ...useQueryOptions(query),
     queryFn: ({ pageParam }) => fetchData<Page<Item>>(query, pageParam),
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: query.initialCursor,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: ({ state }) => getPagedStaleTimeMs(state.data),
     select: flattenPages<Item>,

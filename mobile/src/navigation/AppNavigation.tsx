@@ -4,7 +4,7 @@ import {
   type ParamListBase,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useSessionStore } from '@/state/sessionStore';
 import { showToast } from '@/state/toastStore';
@@ -16,9 +16,26 @@ type Props = { initialState?: InitialState };
 
 const Navigation = createStaticNavigation(RootStack);
 
+/** Counts the sign-ins of a different member after a 401, which leaves the previous screens open. */
+function useMemberSwitchCount(): number {
+  const [switchCount, setSwitchCount] = useState(0);
+
+  useEffect(() => {
+    let lastMemberId: string | undefined;
+    return useSessionStore.subscribe(({ session }, previousState) => {
+      lastMemberId = previousState.session?.member.id ?? lastMemberId;
+      const isDifferentMember = session !== null && session.member.id !== lastMemberId;
+      if (previousState.isExpired && isDifferentMember) setSwitchCount((count) => count + 1);
+    });
+  }, []);
+
+  return switchCount;
+}
+
 export function AppNavigation({ initialState }: Props): ReactElement {
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const isSessionExpired = useSessionStore((state) => state.isExpired);
+  const memberSwitchCount = useMemberSwitchCount();
 
   useEffect(() => {
     if (!isSessionExpired) return;
@@ -28,9 +45,10 @@ export function AppNavigation({ initialState }: Props): ReactElement {
 
   return (
     <Navigation
+      key={memberSwitchCount}
       ref={navigationRef}
       theme={navigationTheme}
-      initialState={initialState}
+      initialState={memberSwitchCount === 0 ? initialState : undefined}
       documentTitle={{ enabled: false }}
     />
   );

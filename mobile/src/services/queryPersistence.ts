@@ -51,7 +51,8 @@ function saveQuery(storageKey: string, queryKey: QueryKey, data: unknown): Promi
 async function persistCacheEvent({ type, query }: QueryCacheNotifyEvent): Promise<void> {
   const { queryKey, queryHash, meta, state } = query;
   const storageKey = STORAGE_KEY_PREFIX + queryHash;
-  if (type === 'removed' && savedDataByStorageKey.delete(storageKey)) {
+  const isCleared = type === 'removed' || state.data === undefined;
+  if (isCleared && savedDataByStorageKey.delete(storageKey)) {
     return AsyncStorage.removeItem(storageKey);
   }
 

@@ -1,4 +1,4 @@
-import { getAccessState } from '@atiya/core/rules/access';
+import { getAccessState, isAdmin } from '@atiya/core/rules/access';
 import { type Session, sessionSchema } from '@atiya/core/schemas/member';
 
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
@@ -20,10 +20,6 @@ export function clearMemberQueries(): void {
   queryClient.removeQueries(MEMBER_QUERIES);
 }
 
-function getSessionAccessState(session: Session | null): string {
-  return getAccessState(session?.member ?? null);
-}
-
 /** Saves each session change and clears the previous member's data. Returns a function that stops it. */
 export function watchSession({ secureStore, files }: DeviceAdapters): () => void {
   return useSessionStore.subscribe(({ session, isExpired }, { session: previousSession }) => {
@@ -34,9 +30,14 @@ export function watchSession({ secureStore, files }: DeviceAdapters): () => void
     // After a 401, an open form may still need the photo that the member picked.
     if (session === null && !isExpired) files.deleteTemporaryFiles().catch(showErrorToast);
 
-    if (session?.member.id !== previousSession?.member.id) {
+    const member = session?.member ?? null;
+    const previousMember = previousSession?.member ?? null;
+    if (member?.id !== previousMember?.id) {
       clearMemberQueries();
-    } else if (getSessionAccessState(session) !== getSessionAccessState(previousSession)) {
+    } else if (isAdmin(previousMember) && !isAdmin(member)) {
+      // A refused refetch keeps its data, which here includes other members' email addresses.
+      void queryClient.resetQueries(MEMBER_QUERIES);
+    } else if (getAccessState(member) !== getAccessState(previousMember)) {
       void queryClient.invalidateQueries(MEMBER_QUERIES);
     }
   });

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
@@ -9,6 +8,7 @@ import { refetchOnForeground } from '../support/refetchOnForeground';
 import {
   advanceTime,
   apiMock,
+  readStoredText,
   renderApp,
   setNetworkConnected,
   TEST_ADMIN,
@@ -32,7 +32,6 @@ function addRefusedDraft() {
 }
 
 describe('sign-out', () => {
-  // Must run first: the cache's write throttle stalls once a later test sets the fake clock back.
   it('clears the token and the cached member data, even offline', async () => {
     const device = await renderApp('Profile', { member: TEST_MEMBER });
     const queryKey = ['member', 'test'];
@@ -42,7 +41,7 @@ describe('sign-out', () => {
       meta: { isPersisted: true },
     });
     await advanceTime(2000);
-    expect(await AsyncStorage.getItem('atiya.queries')).toContain('private');
+    expect(await readStoredText()).toContain('private');
     await setNetworkConnected(false);
 
     await pressButton('Sign out');
@@ -51,7 +50,7 @@ describe('sign-out', () => {
 
     expect(device.secureItems[SESSION_STORAGE_KEY]).toBeNull();
     expect(queryClient.getQueryData(queryKey)).toBeUndefined();
-    expect(await AsyncStorage.getItem('atiya.queries')).not.toContain('private');
+    expect(await readStoredText()).not.toContain('private');
   });
 
   it('asks the server to revoke the token', async () => {

@@ -14,6 +14,7 @@ jest.mock('expo-location', () => ({
   watchHeadingAsync: jest.fn(),
 }));
 jest.mock('expo-sensors', () => ({ Magnetometer: { isAvailableAsync: jest.fn() } }));
+jest.useFakeTimers();
 
 describe('location', () => {
   beforeEach(() => {
@@ -43,6 +44,19 @@ describe('location', () => {
     );
 
     expect(await locationAdapter.getCoordinates()).toBeNull();
+  });
+
+  it('falls back to an hour-old fix when no new one arrives in 8 s', async () => {
+    const oldFix = { coords: { latitude: 25.12, longitude: 94.37 } };
+    Location.getLastKnownPositionAsync.mockImplementation(async ({ maxAge }) =>
+      maxAge >= 3_600_000 ? oldFix : null,
+    );
+    Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+    const request = locationAdapter.getCoordinates();
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(await request).toEqual({ latitudeDegrees: 25.12, longitudeDegrees: 94.37 });
   });
 
   it('checks the permission without prompting', async () => {

@@ -33,6 +33,20 @@ export const TEST_ADMIN = { ...TEST_MEMBER, role: 'admin' };
 export const apiMock = new AxiosMockAdapter(publicClient);
 memberClient.defaults.adapter = publicClient.defaults.adapter;
 
+// React Native loads a component on first access. On a cold cache that means compiling it, which
+// would otherwise count against the timeout of a file's first test.
+for (const name of [
+  'Animated',
+  'FlatList',
+  'Pressable',
+  'RefreshControl',
+  'ScrollView',
+  'Text',
+  'TextInput',
+]) {
+  void require('react-native')[name];
+}
+
 const appStateListeners = new Set();
 
 beforeEach(() => {

@@ -1,11 +1,11 @@
 import type { FieldErrors } from '@atiya/core/schemas/errorResponse';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type FormikContextType, type FormikErrors, type FormikValues, useFormik } from 'formik';
 import { useRef } from 'react';
 import type * as z from 'zod';
 
 import { ApiError } from '@/services/ApiError';
-import { requestConfirmation } from '@/state/confirmationStore';
+
+import { useDiscardPrompt } from './useDiscardPrompt';
 
 /** Formik's `status` holds the last submission's error, unless it is shown beside a field. */
 export type Form<Values> = FormikContextType<Values> & {
@@ -34,7 +34,6 @@ export function useForm<Values extends FormikValues, Input, Result>({
   onSuccess,
   confirmsDiscard = true,
 }: FormOptions<Values, Input, Result>): Form<Values> {
-  const navigation = useNavigation();
   const savedValues = useRef<Values>(null);
   const pendingSubmission = useRef<Promise<void>>(null);
 
@@ -63,17 +62,7 @@ export function useForm<Values extends FormikValues, Input, Result>({
     },
   });
 
-  usePreventRemove(confirmsDiscard && form.dirty, ({ data }) => {
-    const leaveScreen = (): void => navigation.dispatch(data.action);
-    if (savedValues.current === form.values) return leaveScreen();
-    requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      dismissLabel: 'Keep editing',
-      onConfirm: leaveScreen,
-    });
-  });
+  useDiscardPrompt(confirmsDiscard && form.dirty, () => savedValues.current === form.values);
 
   return {
     ...form,

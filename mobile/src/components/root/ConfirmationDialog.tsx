@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useConfirmationStore } from '@/state/confirmationStore';
+import { dismissConfirmation, useConfirmationStore } from '@/state/confirmationStore';
 
 import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-
-function closeDialog(): void {
-  useConfirmationStore.setState({ confirmation: null });
-}
 
 export function ConfirmationDialog(): ReactElement | null {
   const confirmation = useConfirmationStore((state) => state.confirmation);
@@ -21,6 +17,7 @@ export function ConfirmationDialog(): ReactElement | null {
     isDestructive = true,
     onConfirm,
   } = confirmation;
+  const closeDialog = (): void => dismissConfirmation(confirmation);
 
   return (
     <AppDialog title={title} onDismiss={closeDialog}>
