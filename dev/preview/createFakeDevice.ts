@@ -92,6 +92,7 @@ export function createFakeDevice(overrides: Partial<FakeDeviceState> = {}): Fake
       },
     },
     reminders: {
+      hasPermission: async () => state.reminderPermission === 'granted',
       requestPermission: () => requestPermission('reminderPermission'),
       listReminderIds: async () => state.reminders.map(({ id }) => id),
       async scheduleReminder(reminder) {

@@ -43,6 +43,8 @@ export type CalendarAdapter = {
 export type Reminder = { id: string; title: string; body: string; time: Date };
 
 export type ReminderAdapter = {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   listReminderIds(): Promise<string[]>;
   /** Replaces any scheduled reminder with the same id. */

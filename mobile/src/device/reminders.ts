@@ -16,6 +16,8 @@ Notifications.setNotificationHandler({
 });
 
 export const reminderAdapter: ReminderAdapter = {
+  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+
   async requestPermission() {
     // Android 13 shows no permission prompt until the app has a channel.
     if (Platform.OS === 'android') {

@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 import { reminderAdapter } from '@/device/reminders';
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  // The real module cannot load here: jest-expo does not mock its Android channel manager.
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
@@ -14,6 +17,13 @@ jest.mock('expo-notifications', () => ({
 
 it('reports a refused permission', async () => {
   expect(await reminderAdapter.requestPermission()).toBe(false);
+});
+
+it('checks the permission without prompting', async () => {
+  Notifications.requestPermissionsAsync.mockClear();
+
+  expect(await reminderAdapter.hasPermission()).toBe(true);
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('creates a notification channel on Android only', async () => {

@@ -13,12 +13,19 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   Polyline: 'Polyline',
 }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+// On Android, the library looks up its native modules as it loads.
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
 jest.useFakeTimers();
 
-const openAndroidDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-
 function confirmNativePicker(date) {
-  if (Platform.OS === 'android') return openAndroidDialog.mock.lastCall[0].onValueChange({}, date);
+  if (Platform.OS === 'android') {
+    return DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date);
+  }
   fireEvent(screen.getByTestId('date-time-picker'), 'change', {
     nativeEvent: { timestamp: date.getTime() },
   });
