@@ -38,7 +38,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      NSLocationDefaultAccuracyReduced: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [
