@@ -16,13 +16,15 @@ export function SegmentedControl<Value>({
     <View role="radiogroup" style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        // A segment narrower than its only word would break that word.
+        const flexShrink = option.label.includes(' ') ? 1 : 0;
         return (
           <Touchable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { flexShrink }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="smallLabel"
@@ -50,7 +52,6 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.tiny,
     borderRadius: radii.button - 1,

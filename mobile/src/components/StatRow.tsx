@@ -13,7 +13,7 @@ export function StatRow({ stats }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={`${label} ${value}`} accessible style={styles.stat}>
           <AppText variant="caption">{label}</AppText>
           <AppText variant="value">{value}</AppText>
         </View>
@@ -24,5 +24,5 @@ export function StatRow({ stats }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
-  stat: { flexGrow: 1 },
+  stat: { flexGrow: 1, flexShrink: 1 },
 });

@@ -77,13 +77,11 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** For a route that is paginated by cursor. `data` holds the items of every loaded page. */
-export function usePagedApiQuery<Item>(
-  query: ApiQuery & { initialCursor?: string },
-): UseInfiniteQueryResult<Item[]> {
+export function usePagedApiQuery<Item>(query: ApiQuery): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     ...useQueryOptions(query),
     queryFn: ({ pageParam }) => fetchData<Page<Item>>(query, pageParam),
-    initialPageParam: query.initialCursor,
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: ({ state }) => getPagedStaleTimeMs(state.data),
     select: flattenPages<Item>,
