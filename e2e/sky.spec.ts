@@ -54,6 +54,23 @@ test('a tap selects an object on the panned and zoomed chart', async ({ app, pag
   await expect(app.getButton('Sirius Visible now · 44° up in the south-east')).toBeVisible();
 });
 
+test('no chart control covers the sky on a 320×568 screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const heading = { headingDegrees: 0, needsCalibration: false };
+
+  await app.open('SkyChart', { now: NOW, device: { heading } });
+
+  const horizon = app.getControl('img', 'Sky chart').locator('svg > circle').first();
+  const zenith = await getCenter(horizon);
+  const horizonRadius = Number(await horizon.getAttribute('r'));
+  for (const label of ['Follow compass', 'Zoom out', 'Zoom in']) {
+    const control = page.getByLabel(label);
+    const { x, y } = await getCenter(control);
+    const controlRadius = (await control.boundingBox()).width / 2;
+    expect(Math.hypot(x - zenith.x, y - zenith.y)).toBeGreaterThan(horizonRadius + controlRadius);
+  }
+});
+
 test.describe('on a phone in America/Los_Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -37,7 +37,10 @@ test('full-screen chart', async ({ app }) => {
   await app.getButton('Zoom in').click();
   await app.saveScreenshot('sky-chart-compass');
 
-  await app.open('SkyChart', { now, params: { objectId: 'm42', time: '2027-01-14T16:00:00Z' } });
+  await app.open('SkyChart', {
+    now,
+    params: { objectId: 'm42', nightDate: '2027-01-14', time: '2027-01-14T16:00:00Z' },
+  });
   await app.saveScreenshot('sky-chart-object');
   await app.getButton('Turn red mode on').click();
   await app.saveScreenshot('sky-chart-red-mode');

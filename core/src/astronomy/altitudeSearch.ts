@@ -1,8 +1,7 @@
-import { MakeTime, Search } from 'astronomy-engine';
-
 import { normalizeSignedDegrees } from './angles';
 import { getSiderealDegrees, SIDEREAL_DEGREES_PER_MS } from './nightFrame';
-import { createSpan, type TimeSpan } from './timeSpan';
+import { findAscendingRootMs } from './rootSearch';
+import { clampToSpanMs, createSpan, type TimeSpan } from './timeSpan';
 import { computeTrackPosition, type Track } from './track';
 
 const HALF_SIDEREAL_DAY_MS = 180 / SIDEREAL_DEGREES_PER_MS;
@@ -45,24 +44,8 @@ export function findNearestTransitMs(track: Track, timeMs: number): number {
 
 /** The timestamp of greatest altitude in `span`: the transit, or the bound nearest to one. */
 export function findHighestTimeMs(track: Track, span: TimeSpan): number {
-  const startMs = span.startsAt.getTime();
-  const endMs = span.endsAt.getTime();
-  return Math.min(Math.max(findNearestTransitMs(track, (startMs + endMs) / 2), startMs), endMs);
-}
-
-function findAscendingRootMs(
-  getValue: (timeMs: number) => number,
-  startMs: number,
-  endMs: number,
-): number {
-  const root = Search(
-    (time) => getValue(time.date.getTime()),
-    MakeTime(new Date(startMs)),
-    MakeTime(new Date(endMs)),
-    { iter_limit: 50 },
-  );
-  if (!root) throw new Error(`No root between startMs ${startMs} and endMs ${endMs}`);
-  return root.date.getTime();
+  const middleMs = (span.startsAt.getTime() + span.endsAt.getTime()) / 2;
+  return clampToSpanMs(findNearestTransitMs(track, middleMs), span);
 }
 
 /** The parts of `range` in which the object's centre is above `altitudeDegrees`, in time order. */
@@ -89,6 +72,11 @@ export function findSpansAbove(track: Track, altitudeDegrees: number, range: Tim
   }
   if (riseMs !== null) spans.push(createSpan(riseMs, rangeEndMs));
   return spans;
+}
+
+/** The parts of `range` between the object's rises and sets, in time order. */
+export function findUpSpans(track: Track, range: TimeSpan): TimeSpan[] {
+  return findSpansAbove(track, track.riseAltitudeDegrees, range);
 }
 
 /** The rises and sets that bound `upSpans`. A bound shared with the search `range` is neither. */

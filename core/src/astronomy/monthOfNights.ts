@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import type { CalendarMonth } from '../time/calendarMonth';
 import { addCalendarDays, type CalendarDate } from '../time/timeZone';
 import { computeMoonPhase, type MoonPhase } from './moonPhase';
 import { computeNight } from './night';
@@ -14,17 +15,16 @@ export type NightSummary = {
   moonlessHours: number;
 };
 
-/** `month` is `YYYY-MM`. */
-export function listMonthDates(month: string): CalendarDate[] {
+export function listMonthDates(month: CalendarMonth): CalendarDate[] {
   return Array.from({ length: 31 }, (_, index) => addCalendarDays(`${month}-01`, index)).filter(
     (date) => date.startsWith(month),
   );
 }
 
-/** Summarises each night of `month` (`YYYY-MM`), yielding after each one. */
+/** Summarises each night of `month`, yielding after each one. */
 export function* computeMonthOfNights(
   observer: Observer,
-  month: string,
+  month: CalendarMonth,
 ): Generator<void, NightSummary[]> {
   const summaries: NightSummary[] = [];
   for (const date of listMonthDates(month)) {

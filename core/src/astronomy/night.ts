@@ -1,8 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import { MOON_OBJECT } from '../catalog/solarSystem';
 import type { CalendarDate } from '../time/timeZone';
-import { findSpansAbove, type HorizonEvent, listHorizonEvents } from './altitudeSearch';
+import { findUpSpans, type HorizonEvent, listHorizonEvents } from './altitudeSearch';
 import {
   CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES,
   DARKNESS_SUN_ALTITUDE_DEGREES,
@@ -13,7 +11,7 @@ import {
 import { createNightFrame, type NightFrame } from './nightFrame';
 import { getObjectTrack } from './objectTrack';
 import type { Observer } from './observer';
-import { clipSpans, createSpan, isWithinSpan, subtractSpans, type TimeSpan } from './timeSpan';
+import { isWithinSpan, subtractSpans, type TimeSpan } from './timeSpan';
 import { createBodyTrack, getTrackRange, type Track } from './track';
 
 /** One night at one site. Per-object results are cached against it, so reuse the instance. */
@@ -35,18 +33,18 @@ export type Night = {
   fullDarkness: TimeSpan | null;
   /** Sunset to sunrise, with local mean noon in place of either if it does not occur. */
   timeline: TimeSpan;
-  /** The Moon is above the horizon, within the 24 hours that end with `timeline`. */
+  /** The Moon is above the horizon, within the night's period and a day on either side. */
   moonUpSpans: TimeSpan[];
   /** The parts of `darkness` with the Moon below the horizon. */
   moonlessSpans: TimeSpan[];
-  /** Tonight's moonrise and moonset in time order. Near the poles there may be one or none. */
+  /** Tonight's moonrise and moonset in time order. Near the poles there may be fewer or more. */
   moonEvents: HorizonEvent[];
 };
 
-/** Selects the events on either side of sunset, or both of those that occur during the night. */
+/** Selects the events on either side of sunset, or those of the night if it has several. */
 function selectMoonEvents(events: HorizonEvent[], timeline: TimeSpan): HorizonEvent[] {
   const nightEvents = events.filter(({ time }) => isWithinSpan(time, timeline));
-  if (nightEvents.length >= 2) return nightEvents.slice(0, 2);
+  if (nightEvents.length >= 2) return nightEvents;
   return [
     ...events.filter(({ time }) => time < timeline.startsAt).slice(-1),
     ...events.filter(({ time }) => time >= timeline.startsAt).slice(0, 1),
@@ -60,11 +58,9 @@ export function computeNight(observer: Observer, date: CalendarDate): Night {
   const sunDown = findSunBelowSpan(sunTrack, sunTrack.riseAltitudeDegrees);
   const darkness = findSunBelowSpan(sunTrack, DARKNESS_SUN_ALTITUDE_DEGREES);
   const timeline = sunDown ?? frame.period;
-  const endMs = timeline.endsAt.getTime();
 
-  const moonTrack = getObjectTrack(frame, MOON_OBJECT);
   const trackRange = getTrackRange(frame);
-  const moonUpSpans = findSpansAbove(moonTrack, moonTrack.riseAltitudeDegrees, trackRange);
+  const moonUpSpans = findUpSpans(getObjectTrack(frame, MOON_OBJECT), trackRange);
 
   return {
     date,
@@ -77,7 +73,7 @@ export function computeNight(observer: Observer, date: CalendarDate): Night {
     darkness,
     fullDarkness: findSunBelowSpan(sunTrack, FULL_DARKNESS_SUN_ALTITUDE_DEGREES),
     timeline,
-    moonUpSpans: clipSpans(moonUpSpans, createSpan(endMs - millisecondsInDay, endMs)),
+    moonUpSpans,
     moonlessSpans: subtractSpans(darkness, moonUpSpans),
     moonEvents: selectMoonEvents(listHorizonEvents(moonUpSpans, trackRange), timeline),
   };
@@ -86,4 +82,8 @@ export function computeNight(observer: Observer, date: CalendarDate): Night {
 /** The night in progress at `time` until sunrise, then the next one. */
 export function computeTonight(observer: Observer, time: Date): Night {
   return computeNight(observer, findTonightDate(observer, time));
+}
+
+export function isMoonUp(night: Night, time: Date): boolean {
+  return night.moonUpSpans.some((span) => isWithinSpan(time, span));
 }

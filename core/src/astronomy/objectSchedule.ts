@@ -2,19 +2,24 @@ import type { SkyObject } from '../catalog/skyObject';
 import {
   findHighestTimeMs,
   findNearestTransitMs,
-  findSpansAbove,
+  findUpSpans,
   type HorizonEvent,
   listHorizonEvents,
 } from './altitudeSearch';
 import type { Night } from './night';
 import { getObjectTrack, memoizePerObject } from './objectTrack';
-import { clipSpans, getDurationMs, isWithinSpan, type TimeSpan } from './timeSpan';
+import {
+  clipSpans,
+  getDurationMs,
+  getRemainingSpan,
+  isWithinSpan,
+  type TimeSpan,
+} from './timeSpan';
 import {
   computeTimedPosition,
   computeTrackPosition,
   getTrackRange,
   type TimedPosition,
-  type Track,
 } from './track';
 import { getVisibleSpans } from './visibility';
 
@@ -29,17 +34,22 @@ export type ObjectSchedule = {
   best: TimedPosition | null;
 };
 
-const getUpSpans = memoizePerObject((night: Night, object) => {
-  const track = getObjectTrack(night.frame, object);
-  return findSpansAbove(track, track.riseAltitudeDegrees, getTrackRange(night.frame));
-});
+const getUpSpans = memoizePerObject((night: Night, object) =>
+  findUpSpans(getObjectTrack(night.frame, object), getTrackRange(night.frame)),
+);
 
 const getHorizonEvents = memoizePerObject((night: Night, object) =>
   listHorizonEvents(getUpSpans(night, object), getTrackRange(night.frame)),
 );
 
-function findHighestPosition(track: Track, spans: TimeSpan[]): TimedPosition | null {
-  const positions = spans.map((span) =>
+/** The highest point of `object` while it is visible in `range`. Null if it is not visible. */
+function findBestPosition(
+  night: Night,
+  object: SkyObject,
+  range: TimeSpan | null,
+): TimedPosition | null {
+  const track = getObjectTrack(night.frame, object);
+  const positions = clipSpans(getVisibleSpans(night, object), range).map((span) =>
     computeTimedPosition(track, findHighestTimeMs(track, span)),
   );
   return (
@@ -47,12 +57,16 @@ function findHighestPosition(track: Track, spans: TimeSpan[]): TimedPosition | n
   );
 }
 
-export function computeObjectSchedule(night: Night, object: SkyObject): ObjectSchedule {
+/** Describes the night from `startsAt`, or all of it if `object` is not visible after that. */
+export function computeObjectSchedule(
+  night: Night,
+  object: SkyObject,
+  startsAt = night.timeline.startsAt,
+): ObjectSchedule {
   const track = getObjectTrack(night.frame, object);
-  const best = findHighestPosition(
-    track,
-    clipSpans(getVisibleSpans(night, object), night.timeline),
-  );
+  const best =
+    findBestPosition(night, object, getRemainingSpan(night.timeline, startsAt)) ??
+    findBestPosition(night, object, night.timeline);
   const transit = computeTimedPosition(
     track,
     findNearestTransitMs(track, best?.time.getTime() ?? night.frame.midnightMs),

@@ -4,9 +4,9 @@ import { SKY_OBJECTS } from '../catalog/catalog';
 import { type Instrument, INSTRUMENTS, type SkyObject } from '../catalog/skyObject';
 import { findHighestTimeMs } from './altitudeSearch';
 import { computeMoonPhase } from './moonPhase';
-import type { Night } from './night';
+import { isMoonUp, type Night } from './night';
 import { getObjectTrack } from './objectTrack';
-import { createSpan, intersectSpans, isWithinSpan, type TimeSpan } from './timeSpan';
+import { createSpan, getRemainingSpan, intersectSpans, type TimeSpan } from './timeSpan';
 import { computeTrackPosition, type TimedPosition, type Track } from './track';
 
 const MIN_TARGET_ALTITUDE_DEGREES = 15;
@@ -63,10 +63,7 @@ export function getRankingSpan(
   time: Date,
   option: RankingSpanOption,
 ): TimeSpan | null {
-  const remaining = intersectSpans(night.darkness, {
-    startsAt: time,
-    endsAt: night.timeline.endsAt,
-  });
+  const remaining = getRemainingSpan(night.darkness, time);
   if (!remaining || option === 'rest_of_night') return remaining;
   const startMs = remaining.startsAt.getTime();
   return intersectSpans(remaining, createSpan(startMs, startMs + NEXT_HOURS_DURATION_MS));
@@ -124,7 +121,7 @@ function isSensitiveToMoonlight(object: SkyObject): boolean {
 
 function isBrightMoonUp(night: Night, time: Date): boolean {
   return (
-    night.moonUpSpans.some((span) => isWithinSpan(time, span)) &&
+    isMoonUp(night, time) &&
     computeMoonPhase(time).illuminationFraction >= BRIGHT_MOON_ILLUMINATION_FRACTION
   );
 }

@@ -14,12 +14,21 @@ export function isWithinSpan(time: Date, span: TimeSpan | null): boolean {
   return span !== null && timeMs >= span.startsAt.getTime() && timeMs <= span.endsAt.getTime();
 }
 
+export function clampToSpanMs(timeMs: number, span: TimeSpan): number {
+  return Math.min(Math.max(timeMs, span.startsAt.getTime()), span.endsAt.getTime());
+}
+
 /** Returns null if the spans share no duration. */
 export function intersectSpans(first: TimeSpan | null, second: TimeSpan | null): TimeSpan | null {
   if (!first || !second) return null;
   const startMs = Math.max(first.startsAt.getTime(), second.startsAt.getTime());
   const endMs = Math.min(first.endsAt.getTime(), second.endsAt.getTime());
   return startMs < endMs ? createSpan(startMs, endMs) : null;
+}
+
+/** Returns the part of `span` after `time`, or null if there is none. */
+export function getRemainingSpan(span: TimeSpan | null, time: Date): TimeSpan | null {
+  return span && intersectSpans(span, { startsAt: time, endsAt: span.endsAt });
 }
 
 /** Returns the parts of `spans` that lie inside `range`. */

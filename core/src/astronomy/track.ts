@@ -18,10 +18,11 @@ import {
   type HorizontalPosition,
   precessToDate,
 } from './positions';
+import { MOON_RADIUS_KM, SUN_RADIUS_KM } from './radii';
 import { createSpan, type TimeSpan } from './timeSpan';
 
 const HORIZON_REFRACTION_DEGREES = 34 / 60;
-const RADII_KM: Partial<Record<BodyName, number>> = { Sun: 695_700, Moon: 1738.1 };
+const RADII_KM: Partial<Record<BodyName, number>> = { Sun: SUN_RADIUS_KM, Moon: MOON_RADIUS_KM };
 const TRACK_HALF_RANGE_MS = 36 * millisecondsInHour;
 const SAMPLE_INTERVAL_MS = 16 * millisecondsInHour;
 

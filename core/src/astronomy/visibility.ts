@@ -6,7 +6,7 @@ import { findSunBelowSpan } from './darkness';
 import type { Night } from './night';
 import { getObjectTrack, memoizePerObject } from './objectTrack';
 import type { BodyPosition } from './positions';
-import { isWithinSpan, type TimeSpan } from './timeSpan';
+import { clipSpans, isWithinSpan, type TimeSpan } from './timeSpan';
 import { computeTrackPosition, getTrackRange } from './track';
 
 // Below this altitude, extinction and terrain hide everything but the Moon.
@@ -35,11 +35,11 @@ function findContrastSpan(night: Night, object: SkyObject, magnitude: number): T
 
 /** The spans in which `object` is visible, in time order. Only the Moon's include daytime. */
 export const getVisibleSpans = memoizePerObject((night: Night, object): TimeSpan[] => {
-  const track = getObjectTrack(night.frame, object);
   if (object.kind === 'moon') {
     const range = { ...getTrackRange(night.frame), endsAt: night.timeline.endsAt };
-    return findSpansAbove(track, track.riseAltitudeDegrees, range);
+    return clipSpans(night.moonUpSpans, range);
   }
+  const track = getObjectTrack(night.frame, object);
   const contrastSpan = findContrastSpan(night, object, track.getMagnitude(night.frame.midnightMs));
   return contrastSpan ? findSpansAbove(track, MIN_VISIBLE_ALTITUDE_DEGREES, contrastSpan) : [];
 });

@@ -3,18 +3,13 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { computeDarknessWindow, findTonightDate } from '../../src/astronomy/darkness';
 import { computeMonthOfNights } from '../../src/astronomy/monthOfNights';
-import { computeNight, computeTonight } from '../../src/astronomy/night';
+import { computeNight, computeTonight, isMoonUp } from '../../src/astronomy/night';
 import { getDurationMs, intersectSpans } from '../../src/astronomy/timeSpan';
 import { getLightLevel } from '../../src/astronomy/twilight';
 import { IMPHAL } from '../../src/geography/coordinates';
 import { readReferenceTable } from '../support/readReferenceTable';
-import {
-  expectTimeNear,
-  KIRUNA,
-  parseIst,
-  parseRowObserver,
-  STOCKHOLM,
-} from '../support/skyFixtures';
+import { expectTimeNear, parseIst, parseRowObserver } from '../support/skyFixtures';
+import { KIRUNA, STOCKHOLM } from '../support/testSites';
 
 const PERIOD_DURATION_MS = 86_400_000;
 
@@ -98,10 +93,13 @@ describe('computeNight', () => {
     expectTimeNear(moonlessSpans[0].endsAt, parseIst('2027-01-15T05:08'));
   });
 
-  it('includes the preceding daytime in moonUpSpans', () => {
-    const { moonUpSpans } = computeNight(IMPHAL, '2027-01-14');
+  it.each([
+    ['09:37', false],
+    ['09:43', true],
+  ])('at %s on the preceding day, isMoonUp is %s', (clockTime, expected) => {
+    const night = computeNight(IMPHAL, '2027-01-14');
 
-    expectTimeNear(moonUpSpans[0].startsAt, parseIst('2027-01-14T09:40'));
+    expect(isMoonUp(night, parseIst(`2027-01-14T${clockTime}`))).toBe(expected);
   });
 
   it.each(['2027-02-30', '14/01/2027', ''])('throws a RangeError for the date "%s"', (date) => {

@@ -1,15 +1,18 @@
+import { SearchRiseSet } from 'astronomy-engine';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { computeNight, computeTonight } from '../../src/astronomy/night';
 import { findNextHorizonEvent } from '../../src/astronomy/objectSchedule';
+import { toEngineObserver } from '../../src/astronomy/observer';
 import { findNextRise, findNextSet } from '../../src/astronomy/riseSet';
 import { MOON_OBJECT, PLANET_OBJECTS } from '../../src/catalog/solarSystem';
 import { addCalendarDays } from '../../src/time/timeZone';
 import { readReferenceTable } from '../support/readReferenceTable';
-import { expectTimeNear, KIRUNA, parseRowObserver } from '../support/skyFixtures';
+import { expectTimeNear, parseRowObserver } from '../support/skyFixtures';
+import { KIRUNA } from '../support/testSites';
 
-function searchDirectly(row, startsAt) {
+function searchFromTime(row, startsAt) {
   const observer = parseRowObserver(row);
   return {
     rise: findNextRise(row.body, observer, startsAt),
@@ -17,7 +20,7 @@ function searchDirectly(row, startsAt) {
   };
 }
 
-function searchTracks(row, startsAt) {
+function searchNights(row, startsAt) {
   const observer = parseRowObserver(row);
   const night = computeNight(observer, row.local_date);
   if (row.body === 'Sun') {
@@ -33,8 +36,8 @@ function searchTracks(row, startsAt) {
 
 describe('rise and set', () => {
   it.each([
-    ['findNextRise and findNextSet', searchDirectly],
-    ['interpolated tracks', searchTracks],
+    ['findNextRise and findNextSet', searchFromTime],
+    ['the events of computeNight', searchNights],
   ])('%s match every reference row within 10 s', (_name, searchEvents) => {
     for (const row of readReferenceTable('rise-set.csv')) {
       vi.stubEnv('TZ', row.time_zone);
@@ -54,7 +57,7 @@ describe('rise and set', () => {
     expect(findNextRise('Sun', KIRUNA, new Date('2027-12-18T00:00Z'))).toBeNull();
   });
 
-  it('agrees between tracks and the direct search for any body, site and time', () => {
+  it("agrees with astronomy-engine's search for any body, site and time", () => {
     const observers = fc.record({
       latitudeDegrees: fc.integer({ min: -60, max: 60 }),
       longitudeDegrees: fc.integer({ min: -180, max: 180 }),
@@ -67,7 +70,11 @@ describe('rise and set', () => {
         const event = findNextHorizonEvent(computeTonight(observer, time), object, time);
 
         const findNextEvent = event.kind === 'rise' ? findNextRise : findNextSet;
-        expectTimeNear(event.time, findNextEvent(object.body, observer, time), 10);
+        const direction = event.kind === 'rise' ? 1 : -1;
+        const expected = SearchRiseSet(object.body, toEngineObserver(observer), direction, time, 2);
+
+        expectTimeNear(event.time, expected.date, 10);
+        expectTimeNear(findNextEvent(object.body, observer, time), expected.date, 10);
       }),
       { seed: 1, numRuns: 200 },
     );

@@ -9,7 +9,8 @@ import {
 } from '../../src/astronomy/visibility';
 import { findSkyObject, SKY_OBJECTS } from '../../src/catalog/catalog';
 import { IMPHAL } from '../../src/geography/coordinates';
-import { expectTimeNear, KIRUNA, parseIst, STOCKHOLM } from '../support/skyFixtures';
+import { expectTimeNear, parseIst } from '../support/skyFixtures';
+import { KIRUNA, STOCKHOLM } from '../support/testSites';
 
 const night = computeNight(IMPHAL, '2027-01-14');
 const afternoon = parseIst('2027-01-14T15:00');
@@ -44,6 +45,14 @@ describe('visibility', () => {
     const { appearsAt } = computeObjectState(night, findSkyObject('uranus'), afternoon);
 
     expectTimeNear(appearsAt, parseIst('2027-01-14T17:38'));
+  });
+
+  it('gives the instant of moonrise as the appearance of the Moon', () => {
+    const lastQuarter = computeNight(IMPHAL, '2027-01-30');
+
+    const state = computeObjectState(lastQuarter, findSkyObject('moon'), lastQuarter.sunsetAt);
+
+    expect(lastQuarter.moonEvents).toContainEqual({ kind: 'rise', time: state.appearsAt });
   });
 
   it('gives no appearance for Venus at superior conjunction', () => {

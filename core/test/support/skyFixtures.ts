@@ -1,9 +1,7 @@
 import { expect } from 'vitest';
 
 import { RADIANS_PER_DEGREE } from '../../src/geography/coordinates';
-
-export const STOCKHOLM = { latitudeDegrees: 59.329, longitudeDegrees: 18.069 };
-export const KIRUNA = { latitudeDegrees: 67.856, longitudeDegrees: 20.225 };
+import { measureErrorSeconds } from './measureError';
 
 export function parseRowObserver(row) {
   return {
@@ -18,7 +16,7 @@ export function parseIst(dateTime) {
 }
 
 export function expectTimeNear(actual, expected, toleranceSeconds = 120) {
-  const errorSeconds = Math.abs(actual - new Date(expected)) / 1000;
+  const errorSeconds = measureErrorSeconds(actual, expected);
   expect(errorSeconds, `${actual?.toISOString()} against ${expected}`).toBeLessThan(
     toleranceSeconds,
   );

@@ -5,16 +5,12 @@ import { queryClient } from '@/services/queryClient';
 import { useSettingsStore } from '@/state/settingsStore';
 
 import { advanceTime, apiMock, renderApp, setAppState } from '../support/renderApp';
+import { pressText } from '../support/userActions';
 
 const FIX = { latitudeDegrees: 24.51, longitudeDegrees: 93.78 };
 const NOT_FOUND_MESSAGE = /Your location was not found/;
 
 const getChip = () => screen.getByLabelText(/^Location: /);
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(500);
-}
 
 async function renderWithLocation(options) {
   apiMock.onGet('/conditions').reply(200, []);

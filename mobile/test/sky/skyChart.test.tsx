@@ -5,6 +5,7 @@ import { Circle } from 'react-native-svg';
 import { planetColors } from '@/theme/skyColors';
 
 import { advanceTime, renderApp, setAppState } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const LAYOUT = { x: 0, y: 0, width: 400, height: 600 };
 const EAST = { headingDegrees: 90, needsCalibration: false };
@@ -37,10 +38,22 @@ function createCompassOptions(watchHeading) {
 }
 
 it('opens centred on the given object at the given time', async () => {
-  await renderChart({ params: { objectId: 'jupiter', time: '2027-01-15T01:30:00+05:30' } });
+  await renderChart({
+    params: { objectId: 'jupiter', nightDate: '2027-01-14', time: '2027-01-15T01:30:00+05:30' },
+  });
 
   expect(getJupiterPoint()).toEqual({ x: expect.closeTo(200), y: expect.closeTo(300) });
   expect(screen.getByText('Visible at 01:30 · 79° up in the south')).toBeOnTheScreen();
+});
+
+it('opens the selected object at the time of the chart, not of the Sky tab', async () => {
+  const params = { objectId: 'jupiter', nightDate: '2027-02-06', time: '2027-02-06T23:00+05:30' };
+  await renderChart({ params });
+
+  await pressButton(/^Jupiter/);
+
+  expect(screen.getByText('Sat 6 Feb · Imphal')).toBeOnTheScreen();
+  expect(screen.getByText(/^Visible at 23:00/)).toBeOnTheScreen();
 });
 
 it('zooms about the focal point of a pinch', async () => {

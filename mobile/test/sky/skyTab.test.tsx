@@ -4,7 +4,9 @@ import { ScreenHeading } from '@/components/layout/ScreenHeading';
 import { IssSection } from '@/features/iss/IssSection';
 import { useSkySelectionStore } from '@/state/skySelectionStore';
 
+import { KIRUNA, STOCKHOLM } from '../../../core/test/support/testSites';
 import { advanceTime, renderApp, setAppState, setNetworkConnected } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/userActions';
 
 jest.mock('@/components/layout/ScreenHeading', () => ({
   ScreenHeading: jest.fn(jest.requireActual('@/components/layout/ScreenHeading').ScreenHeading),
@@ -14,8 +16,6 @@ jest.mock('@/features/iss/IssSection', () => {
   return { IssSection: jest.fn(() => <actualModule.IssSection />) };
 });
 
-const STOCKHOLM = { latitudeDegrees: 59.33, longitudeDegrees: 18.07 };
-const KIRUNA = { latitudeDegrees: 67.86, longitudeDegrees: 20.23 };
 const HIDDEN = { includeHiddenElements: true };
 
 /** 23:00, in 5-minute steps from 16:50, the first after sunset on 14 January. */
@@ -34,11 +34,6 @@ async function renderSkyAt(time, coordinates) {
 async function moveSlider(stepIndex) {
   fireEvent(screen.getByTestId('time-slider', HIDDEN), 'valueChange', stepIndex);
   await advanceTime(20);
-}
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(500);
 }
 
 describe('tonight', () => {
@@ -132,7 +127,7 @@ describe('time slider', () => {
 
     await moveSlider(STEP_INDEX_AT_23_00);
 
-    expect(getMoonCard()).toHaveTextContent(/Set22:2\dAt 23:00Not up/);
+    expect(getMoonCard()).toHaveTextContent(/Sets22:2\dAt 23:00Not up/);
     expect(getButton(/^Jupiter/)).toHaveTextContent(/53°E/);
     expect(ScreenHeading).not.toHaveBeenCalled();
     expect(IssSection).not.toHaveBeenCalled();
@@ -144,15 +139,15 @@ describe('time slider', () => {
     fireEvent(getSlider(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     await advanceTime(20);
 
-    expect(getSlider()).toHaveAccessibilityValue({ text: /^21:30.*Fully dark · Moon up$/ });
+    expect(getSlider()).toHaveAccessibilityValue({ text: /^21:30.*Fully dark · Moon\sup$/ });
   });
 });
 
 describe('night calendar', () => {
   async function selectFebruaryNewMoon() {
-    await pressControl('Choose a night');
-    await pressControl('Next month');
-    await pressControl(/^Saturday 6 February, New Moon, 11\.\d moonless dark hours$/);
+    await pressButton('Choose a night');
+    await pressButton('Next month');
+    await pressControl('radio', /^Saturday 6 February, New Moon, 11\.\d moonless dark hours$/);
   }
 
   it('moves the Sky tab to the chosen night', async () => {
@@ -163,6 +158,14 @@ describe('night calendar', () => {
     expect(screen.getByText('Sat 6 Feb')).toBeOnTheScreen();
     expect(getMoonCard()).toHaveTextContent(/New Moon.*At 21:00/);
     expect(screen.queryByText('Visible now')).not.toBeOnTheScreen();
+  });
+
+  it('uses no past tense for the moonrise and moonset of a future night', async () => {
+    await renderApp('Sky');
+
+    await selectFebruaryNewMoon();
+
+    expect(getMoonCard()).toHaveTextContent(/Sets.*Rises/);
   });
 
   it('returns to tonight and live time on Now', async () => {

@@ -1,14 +1,10 @@
+import { describePosition } from '../compass';
 import { CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES, DARKNESS_SUN_ALTITUDE_DEGREES } from '../darkness';
 import type { BodyName } from '../positions';
 import { createBodyTrack } from '../track';
 import type { CalendarContext, EntryVisibility } from './entry';
 import { createTopocentricEphemeris, measureSeparationDegrees } from './ephemeris';
-import {
-  createTimeFormatter,
-  describeSkyPosition,
-  getInstrumentNote,
-  joinSentences,
-} from './notes';
+import { createTimeFormatter, getInstrumentNote, joinSentences } from './notes';
 import { findViewingWindow } from './viewingWindow';
 
 /** Nearer to the Sun than this, an object is lost in twilight from every latitude. */
@@ -65,7 +61,7 @@ export function assessBodyVisibility(
   const formatTime = createTimeFormatter(peakMs, zone);
   const visibilityNote = joinSentences(
     `Visible from ${formatTime(span.startsAt)} until ${formatTime(span.endsAt)}.`,
-    `Highest at ${formatTime(highest.timeMs)}, ${describeSkyPosition(highest)}.`,
+    `Highest at ${formatTime(highest.timeMs)}, ${describePosition(highest)}.`,
     companion && describeSeparation(context, body, companion, highest.timeMs),
     highest.altitudeDegrees < LOW_ALTITUDE_DEGREES && 'Find a clear horizon.',
     instrumentNote,

@@ -1,13 +1,8 @@
 import { EclipseKind } from 'astronomy-engine';
 
+import { EARTH_RADIUS_KM, MOON_RADIUS_KM, SUN_RADIUS_KM } from '../radii';
 import type { CalendarContext } from './entry';
-import {
-  computeAngularRadiusDegrees,
-  EARTH_RADIUS_KM,
-  measureSeparationDegrees,
-  MOON_RADIUS_KM,
-  SUN_RADIUS_KM,
-} from './ephemeris';
+import { computeAngularRadiusDegrees, measureSeparationDegrees } from './ephemeris';
 import type { DiscGeometry } from './eventSearch';
 
 // Danjon's allowance for the Earth's atmosphere.

@@ -20,10 +20,6 @@ export type Ephemeris = (timeMs: number) => Vector;
 export const OUTER_PLANETS = ['Mars', 'Jupiter', 'Saturn', 'Uranus', 'Neptune'] as const;
 export const ALL_PLANETS = ['Mercury', 'Venus', ...OUTER_PLANETS] as const;
 
-export const SUN_RADIUS_KM = 695_700;
-export const MOON_RADIUS_KM = 1737.4;
-export const EARTH_RADIUS_KM = 6378.137;
-
 export function memoizeByTime<T>(computeValue: (time: Date) => T): (timeMs: number) => T {
   const values = new Map<number, T>();
   return (timeMs) => {

@@ -1,17 +1,15 @@
-import { type AstroTime, MakeTime, Search } from 'astronomy-engine';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Observer } from '../observer';
+import { MOON_RADIUS_KM } from '../radii';
+import { findGridRootsMs, type TimeFunction } from '../rootSearch';
 import { createSpan, type TimeSpan } from '../timeSpan';
 import {
   computeAngularRadiusDegrees,
   createTopocentricEphemeris,
   type Ephemeris,
   measureSeparationDegrees,
-  MOON_RADIUS_KM,
 } from './ephemeris';
-
-type TimeFunction = (timeMs: number) => number;
 
 /** The topocentric discs of the Moon and of an object behind it. */
 export type DiscGeometry = {
@@ -45,17 +43,6 @@ export function listGridTimesMs(span: TimeSpan): number[] {
   );
 }
 
-/** Returns the times at which `getValue` ascends through zero, at most one per grid interval. */
-export function findRootsMs(gridTimesMs: number[], getValue: TimeFunction): number[] {
-  const evaluate = (time: AstroTime): number => getValue(time.date.getTime());
-  return gridTimesMs.flatMap((startMs, index) => {
-    const endMs = gridTimesMs[index + 1];
-    if (endMs === undefined || getValue(startMs) >= 0 || getValue(endMs) < 0) return [];
-    const [start, end] = [MakeTime(new Date(startMs)), MakeTime(new Date(endMs))];
-    return Search(evaluate, start, end, { iter_limit: 50 })?.date.getTime() ?? [];
-  });
-}
-
 /** Returns the times of the local minima of the angle between two objects. */
 export function findClosestApproachesMs(
   gridTimesMs: number[],
@@ -64,7 +51,7 @@ export function findClosestApproachesMs(
 ): number[] {
   // The squared angle is nearly a parabola, so the search for its vertex converges in a few steps.
   const getSquare: TimeFunction = (timeMs) => measureSeparationDegrees(first, second, timeMs) ** 2;
-  return findRootsMs(
+  return findGridRootsMs(
     gridTimesMs,
     (timeMs) => getSquare(timeMs + DIFFERENCE_STEP_MS) - getSquare(timeMs),
   ).map((timeMs) => timeMs + DIFFERENCE_STEP_MS / 2);
@@ -97,8 +84,8 @@ export function* findLocalContacts(
   const [peakMs] = findClosestApproachesMs([earliestMs, latestMs], localMoon, localTarget);
   yield;
   if (peakMs === undefined) return null;
-  const [startMs] = findRootsMs([earliestMs, peakMs], (timeMs) => -getGapDegrees(timeMs));
-  const [endMs] = findRootsMs([peakMs, latestMs], getGapDegrees);
+  const [startMs] = findGridRootsMs([earliestMs, peakMs], (timeMs) => -getGapDegrees(timeMs));
+  const [endMs] = findGridRootsMs([peakMs, latestMs], getGapDegrees);
   yield;
   if (startMs === undefined || endMs === undefined) return null;
   return { peakAt: new Date(peakMs), span: createSpan(startMs, endMs), getGeometry };

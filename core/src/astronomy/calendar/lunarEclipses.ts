@@ -1,6 +1,7 @@
 import { EclipseKind, type LunarEclipseInfo, SearchLunarEclipse, Vector } from 'astronomy-engine';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { describePosition } from '../compass';
 import { computeBodyPosition } from '../positions';
 import { createSpan, isWithinSpan, type TimeSpan } from '../timeSpan';
 import { computePenumbralMagnitude } from './eclipseGeometry';
@@ -14,7 +15,7 @@ import {
 } from './entry';
 import type { Ephemeris } from './ephemeris';
 import { findClosestApproachesMs } from './eventSearch';
-import { createTimeFormatter, describeSkyPosition, joinSentences } from './notes';
+import { createTimeFormatter, joinSentences } from './notes';
 import { findAboveHorizonSpan } from './viewingWindow';
 
 const MIN_PERCEPTIBLE_PENUMBRAL_MAGNITUDE = 0.7;
@@ -50,7 +51,7 @@ function assessEclipseVisibility(
   const formatTime = createTimeFormatter(peakAt, context.zone);
   const totality = createPhaseSpan(eclipse, eclipse.sd_total);
   const peakPosition = isWithinSpan(peakAt, visibleSpan)
-    ? describeSkyPosition(computeBodyPosition('Moon', context.observer, peakAt))
+    ? describePosition(computeBodyPosition('Moon', context.observer, peakAt))
     : 'below the horizon';
   const visibilityNote = joinSentences(
     describeEclipseSpan('Moon', span, visibleSpan, formatTime),

@@ -1,8 +1,10 @@
 import { Body, GeoVector } from 'astronomy-engine';
 
 import { normalizeSignedDegrees } from '../angles';
+import { describePosition } from '../compass';
 import { DARKNESS_SUN_ALTITUDE_DEGREES } from '../darkness';
 import { computeMoonPhase } from '../moonPhase';
+import { findGridRootsMs } from '../rootSearch';
 import { createFixedTrack } from '../track';
 import {
   type CalendarContext,
@@ -12,13 +14,7 @@ import {
   type SkyCalendarEntry,
 } from './entry';
 import { computeEclipticLongitudeDegrees, memoizeByTime } from './ephemeris';
-import { findRootsMs } from './eventSearch';
-import {
-  createTimeFormatter,
-  describeSkyPosition,
-  joinSentences,
-  type TimeFormatter,
-} from './notes';
+import { createTimeFormatter, joinSentences, type TimeFormatter } from './notes';
 import { findAboveHorizonSpan, findViewingWindow, type ViewingWindow } from './viewingWindow';
 
 type AnnualShower = [
@@ -79,7 +75,7 @@ function assessShowerVisibility(
     viewingSpan: span,
     visibilityNote: joinSentences(
       `Watch from ${formatTime(span.startsAt)} until ${formatTime(span.endsAt)}.`,
-      `The radiant is highest at ${formatTime(highest.timeMs)}, ${describeSkyPosition(highest)}.`,
+      `The radiant is highest at ${formatTime(highest.timeMs)}, ${describePosition(highest)}.`,
       describeMoonlight(viewingWindow, formatTime),
       `Up to ${zenithalHourlyRate} meteors an hour in a perfect sky; expect fewer.`,
     ),
@@ -94,7 +90,7 @@ export function* findMeteorShowerEntries(context: CalendarContext): EntryTask {
   const entries: SkyCalendarEntry[] = [];
   for (const shower of ANNUAL_SHOWERS) {
     const [name, peakSolarLongitudeDegrees] = shower;
-    const [peakMs] = findRootsMs(context.gridTimesMs, (timeMs) =>
+    const [peakMs] = findGridRootsMs(context.gridTimesMs, (timeMs) =>
       normalizeSignedDegrees(getSolarLongitudeDegrees(timeMs) - peakSolarLongitudeDegrees),
     );
     if (peakMs === undefined) continue;

@@ -1,3 +1,4 @@
+import { describePosition } from '../compass';
 import { CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES } from '../darkness';
 import { computeBodyPosition, type PlanetName } from '../positions';
 import { assessBodyVisibility, MIN_ELONGATION_DEGREES } from './bodyVisibility';
@@ -9,12 +10,7 @@ import {
 } from './entry';
 import { ALL_PLANETS, type Ephemeris, measureSeparationDegrees } from './ephemeris';
 import { findClosestApproachesMs, findLocalContacts } from './eventSearch';
-import {
-  createTimeFormatter,
-  describeSkyPosition,
-  getInstrumentNote,
-  joinSentences,
-} from './notes';
+import { createTimeFormatter, getInstrumentNote, joinSentences } from './notes';
 import { createStarTargets } from './occultableStars';
 
 type ApproachTarget = { name: string; ephemeris: Ephemeris; planet?: PlanetName };
@@ -32,7 +28,7 @@ function assessContact({ observer }: CalendarContext, time: Date): ContactView {
   }
   const sunAltitudeDegrees = computeBodyPosition('Sun', observer, time).altitudeDegrees;
   if (sunAltitudeDegrees < CIVIL_DARKNESS_SUN_ALTITUDE_DEGREES) {
-    return { isMoonUp: true, isVisible: true, description: describeSkyPosition(moon) };
+    return { isMoonUp: true, isVisible: true, description: describePosition(moon) };
   }
   const description = sunAltitudeDegrees > 0 ? 'in daylight' : 'in bright twilight';
   return { isMoonUp: true, isVisible: false, description };

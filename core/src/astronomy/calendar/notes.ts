@@ -1,12 +1,8 @@
 import { PLANET_OBJECTS } from '../../catalog/solarSystem';
 import { formatTimeFrom } from '../../time/formatting';
 import type { DisplayZone } from '../../time/timeZone';
-import { getCompassDirection } from '../compass';
-import type { HorizontalPosition } from '../positions';
 
 export type TimeFormatter = (time: Date | number) => string;
-
-const OVERHEAD_ALTITUDE_DEGREES = 80;
 
 const INSTRUMENT_PHRASES = { binocular: 'binoculars', telescope: 'a telescope' };
 
@@ -24,12 +20,4 @@ export function getInstrumentNote(objectName: string): string | undefined {
   const planet = PLANET_OBJECTS.find(({ name }) => name === objectName);
   if (!planet || planet.minInstrument === 'eye') return undefined;
   return `${objectName} needs ${INSTRUMENT_PHRASES[planet.minInstrument]}.`;
-}
-
-export function describeSkyPosition(position: HorizontalPosition): string {
-  if (position.altitudeDegrees >= OVERHEAD_ALTITUDE_DEGREES) return 'almost overhead';
-  const direction = getCompassDirection(position.azimuthDegrees).long;
-  return position.altitudeDegrees < 1
-    ? `on the horizon in the ${direction}`
-    : `${Math.round(position.altitudeDegrees)}° up in the ${direction}`;
 }

@@ -1,4 +1,5 @@
 import { normalizeSignedDegrees } from '../angles';
+import { findGridRootsMs } from '../rootSearch';
 import { assessBodyVisibility } from './bodyVisibility';
 import {
   type CalendarContext,
@@ -12,7 +13,7 @@ import {
   measureSeparationDegrees,
   OUTER_PLANETS,
 } from './ephemeris';
-import { findClosestApproachesMs, findRootsMs } from './eventSearch';
+import { findClosestApproachesMs } from './eventSearch';
 
 const MAX_CONJUNCTION_SEPARATION_DEGREES = 2;
 
@@ -47,7 +48,7 @@ export function* findOppositionEntries(context: CalendarContext): EntryTask {
   const { ephemerides, gridTimesMs } = context;
   const entries: SkyCalendarEntry[] = [];
   for (const planet of OUTER_PLANETS) {
-    const timesMs = findRootsMs(gridTimesMs, (timeMs) => {
+    const timesMs = findGridRootsMs(gridTimesMs, (timeMs) => {
       const sunDegrees = computeEclipticLongitudeDegrees(ephemerides.Sun(timeMs));
       const planetDegrees = computeEclipticLongitudeDegrees(ephemerides[planet](timeMs));
       return normalizeSignedDegrees(sunDegrees - planetDegrees - 180);

@@ -5,7 +5,10 @@ import {
 } from 'astronomy-engine';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { describePosition } from '../compass';
 import { computeBodyPosition } from '../positions';
+import { SUN_RADIUS_KM } from '../radii';
+import { clampToSpanMs } from '../timeSpan';
 import { computeObscurationFraction, getLocalKind, isMoonShadowOnEarth } from './eclipseGeometry';
 import { describeCoverage, describeEclipseSpan, ECLIPSE_KIND_NAMES } from './eclipseNotes';
 import {
@@ -14,10 +17,9 @@ import {
   type EntryTask,
   type SkyCalendarEntry,
 } from './entry';
-import { SUN_RADIUS_KM } from './ephemeris';
 import { findClosestApproachesMs, findLocalContacts } from './eventSearch';
-import { createTimeFormatter, describeSkyPosition, joinSentences } from './notes';
-import { clampToSpanMs, findAboveHorizonSpan } from './viewingWindow';
+import { createTimeFormatter, joinSentences } from './notes';
+import { findAboveHorizonSpan } from './viewingWindow';
 
 type Circumstances = Omit<SkyCalendarEntry, 'id' | 'type' | 'needsEyeSafetyWarning'>;
 
@@ -68,7 +70,7 @@ function* findCircumstances(
     viewingSpan: visibleSpan,
     visibilityNote: joinSentences(
       describeEclipseSpan('Sun', span, visibleSpan, formatTime),
-      `At ${formatTime(deepestVisibleMs)} the Moon covers ${coverage} of the Sun, ${describeSkyPosition(position)}.`,
+      `At ${formatTime(deepestVisibleMs)} the Moon covers ${coverage} of the Sun, ${describePosition(position)}.`,
       kind === EclipseKind.Partial &&
         eclipse.kind !== kind &&
         `The eclipse is ${eclipse.kind} elsewhere.`,

@@ -1,11 +1,11 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { findHighestTimeMs, findSpansAbove } from '../altitudeSearch';
+import { findHighestTimeMs, findSpansAbove, findUpSpans } from '../altitudeSearch';
 import { findSunBelowSpan } from '../darkness';
 import { createNightFrame, getPeriodDate, type NightFrame } from '../nightFrame';
 import type { Observer } from '../observer';
 import type { BodyName, HorizontalPosition } from '../positions';
-import { getDurationMs, type TimeSpan } from '../timeSpan';
+import { clampToSpanMs, getDurationMs, type TimeSpan } from '../timeSpan';
 import { computeTrackPosition, createBodyTrack, type Track } from '../track';
 
 /** A span in which an object is up in a dark sky, and its highest point in that span. */
@@ -20,10 +20,6 @@ const MIN_VIEWING_DURATION_MS = 15 * millisecondsInMinute;
 
 function createFrameAt(observer: Observer, timeMs: number): NightFrame {
   return createNightFrame(observer, getPeriodDate(observer, new Date(timeMs)));
-}
-
-export function clampToSpanMs(timeMs: number, span: TimeSpan): number {
-  return Math.min(Math.max(timeMs, span.startsAt.getTime()), span.endsAt.getTime());
 }
 
 /** Returns the window nearest to `peakMs` in the two nights around it, or null if there is none. */
@@ -62,5 +58,5 @@ export function findAboveHorizonSpan(
   span: TimeSpan,
 ): TimeSpan | null {
   const track = createBodyTrack(body, createFrameAt(observer, span.startsAt.getTime()));
-  return findSpansAbove(track, track.riseAltitudeDegrees, span)[0] ?? null;
+  return findUpSpans(track, span)[0] ?? null;
 }

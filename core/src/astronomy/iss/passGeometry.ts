@@ -9,6 +9,7 @@ import {
 } from 'satellite.js';
 
 import type { Coordinates } from '../../geography/coordinates';
+import { EARTH_RADIUS_KM } from '../radii';
 
 type PositionKm = EciVec3<number>;
 
@@ -17,8 +18,6 @@ export type TopocentricPosition = {
   azimuthDegrees: number;
   rangeKm: number;
 };
-
-const EARTH_EQUATORIAL_RADIUS_KM = 6378.137;
 
 export function convertToTopocentric(
   position: PositionKm,
@@ -55,5 +54,5 @@ export function isOutsideEarthShadow(satellite: PositionKm, sun: PositionKm): bo
     (satellite.x * sun.x + satellite.y * sun.y + satellite.z * sun.z) /
     Math.hypot(sun.x, sun.y, sun.z);
   const radiusKm = Math.hypot(satellite.x, satellite.y, satellite.z);
-  return sunwardKm > 0 || radiusKm ** 2 - sunwardKm ** 2 > EARTH_EQUATORIAL_RADIUS_KM ** 2;
+  return sunwardKm > 0 || radiusKm ** 2 - sunwardKm ** 2 > EARTH_RADIUS_KM ** 2;
 }

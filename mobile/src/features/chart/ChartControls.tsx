@@ -1,89 +1,67 @@
-import { getCompassDirection } from '@atiya/core/astronomy/compass';
+import type { ViewSize } from '@atiya/core/chart/labelPlacement';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
-import type { Heading } from '@/device/DeviceAdapters';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import type { CompassFollowing } from './useCompassFollowing';
 
 const ZOOM_STEP = 1.7;
+const CORNER_INSET = spacing.small;
 
-type Props = { compass: CompassFollowing; onZoom: (scale: number) => void };
+type Props = { viewSize: ViewSize; compass: CompassFollowing; onZoom: (scale: number) => void };
 
-function describeHeading({ headingDegrees, needsCalibration }: Heading): string {
-  return needsCalibration
-    ? 'The compass needs calibrating. Move the phone in a figure of eight, away from metal.'
-    : `Facing ${getCompassDirection(headingDegrees).long}. The sky ahead of you is at the bottom of the chart.`;
-}
-
-/** Drawn over the chart. Touches between the controls reach the chart. */
-export function ChartControls({ compass, onZoom }: Props): ReactElement {
-  const { isAvailable, isFollowing, heading, toggleFollowing } = compass;
+/** One control per corner of the view, outside the all-sky chart's circle. */
+export function ChartControls({ viewSize, compass, onZoom }: Props): ReactElement {
+  const { isAvailable, isFollowing, toggleFollowing } = compass;
   const compassColor = isFollowing ? 'accent' : 'bodyText';
+  const heightAboveChart = (viewSize.height - viewSize.width) / 2;
 
   return (
     <>
-      {heading && (
-        <View style={styles.hint}>
-          <Notice
-            icon="compass-outline"
-            tone={heading.needsCalibration ? 'accent' : 'neutral'}
-            message={describeHeading(heading)}
-          />
-        </View>
-      )}
       {isAvailable && (
         <Touchable
           role="switch"
+          aria-label="Follow compass"
           aria-checked={isFollowing}
           onPress={() => void toggleFollowing()}
           style={[styles.compass, { borderColor: isFollowing ? colors.accent : colors.border }]}
         >
           <Icon name="compass-outline" color={compassColor} />
-          <AppText variant="smallLabel" color={compassColor}>
-            Follow compass
-          </AppText>
+          {heightAboveChart >= CORNER_INSET + sizes.touchTarget && (
+            <AppText variant="smallLabel" color={compassColor}>
+              Follow compass
+            </AppText>
+          )}
         </Touchable>
       )}
-      <View style={styles.zoom}>
+      <View style={styles.zoomOut}>
         <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(1 / ZOOM_STEP)} />
+      </View>
+      <View style={styles.zoomIn}>
         <IconButton icon="add" label="Zoom in" onPress={() => onZoom(ZOOM_STEP)} />
       </View>
     </>
   );
 }
 
-const bottomRow = {
-  position: 'absolute',
-  bottom: spacing.medium,
-  flexDirection: 'row',
-  gap: spacing.small,
-} as const;
-
 const styles = StyleSheet.create({
-  hint: {
-    position: 'absolute',
-    top: spacing.tiny,
-    left: spacing.screen,
-    right: spacing.screen,
-    borderRadius: radii.button,
-    backgroundColor: colors.cardEnd,
-    pointerEvents: 'none',
-  },
   compass: {
-    ...bottomRow,
-    left: spacing.screen,
+    position: 'absolute',
+    top: CORNER_INSET,
+    left: CORNER_INSET,
+    flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.medium,
+    gap: spacing.small,
+    paddingHorizontal: 11,
     borderRadius: radii.pill,
     borderWidth: 1,
     backgroundColor: colors.cardEnd,
   },
-  zoom: { ...bottomRow, right: spacing.screen },
+  zoomOut: { position: 'absolute', bottom: CORNER_INSET, left: CORNER_INSET },
+  zoomIn: { position: 'absolute', bottom: CORNER_INSET, right: CORNER_INSET },
 });

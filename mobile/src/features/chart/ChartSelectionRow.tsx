@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
-import { MoonImage } from '@/features/sky/MoonImage';
+import { ObjectPicture } from '@/features/objects/ObjectPicture';
 import type { SkyMoment } from '@/features/sky/skyMoment';
-import { SkyObjectImage } from '@/features/sky/SkyObjectImage';
 import { describeVisibility } from '@/features/sky/skyText';
+import { createTimeParams } from '@/features/sky/timeParams';
 
 const IMAGE_SIZE = 38;
 
@@ -29,16 +29,12 @@ export function ChartSelectionRow({ object, moment }: Props): ReactElement {
   }
   return (
     <ListRow
-      leading={
-        object.kind === 'moon' ? (
-          <MoonImage observer={night.frame.observer} time={time} size={IMAGE_SIZE} />
-        ) : (
-          <SkyObjectImage objectId={object.id} size={IMAGE_SIZE} />
-        )
-      }
+      leading={<ObjectPicture night={night} object={object} time={time} size={IMAGE_SIZE} />}
       title={object.name}
       subtitle={describeVisibility(computeObjectState(night, object, time), moment)}
-      onPress={() => navigation.navigate('ObjectDetail', { objectId: object.id })}
+      onPress={() =>
+        navigation.navigate('ObjectDetail', { objectId: object.id, ...createTimeParams(moment) })
+      }
     />
   );
 }

@@ -13,13 +13,14 @@ import { ALL_SKY_CAMERA, applyCamera, createFocusedCamera } from './chartCamera'
 import { ChartControls } from './ChartControls';
 import { SkyChart } from './SkyChart';
 import { useChartCamera } from './useChartCamera';
-import { useCompassFollowing } from './useCompassFollowing';
+import type { CompassFollowing } from './useCompassFollowing';
 
 type Props = {
   width: number;
   height: number;
   night: Night;
   time: Date;
+  compass: CompassFollowing;
   /** The chart opens centred on this object, if it is above the horizon. */
   selectedObject: SkyObject | undefined;
   onSelect: (object: SkyObject | undefined) => void;
@@ -30,10 +31,10 @@ export function InteractiveChart({
   height,
   night,
   time,
+  compass,
   selectedObject,
   onSelect,
 }: Props): ReactElement {
-  const compass = useCompassFollowing();
   const [initialCenter] = useState(() => {
     const position = selectedObject && computeObjectState(night, selectedObject, time);
     return position && position.altitudeDegrees >= 0 ? position : null;
@@ -74,7 +75,7 @@ export function InteractiveChart({
           </Animated.View>
         </View>
       </GestureDetector>
-      <ChartControls compass={compass} onZoom={multiplyZoom} />
+      <ChartControls viewSize={viewport} compass={compass} onZoom={multiplyZoom} />
     </>
   );
 }

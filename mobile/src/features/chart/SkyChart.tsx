@@ -9,6 +9,7 @@ import { starColors } from '@/theme/skyColors';
 import { colors } from '@/theme/tokens';
 
 import { ChartBackground } from './ChartBackground';
+import { ChartGrid } from './ChartGrid';
 import { ChartLabels } from './ChartLabels';
 import { ChartSymbols } from './ChartSymbols';
 
@@ -34,11 +35,8 @@ export const SkyChart = memo(function SkyChart({
 
   return (
     <Svg width={viewport.width} height={viewport.height} pointerEvents="none" aria-hidden>
-      <ChartBackground
-        geometry={geometry}
-        lightLevel={getLightLevel(night, time)}
-        facingAzimuthDegrees={viewport.facingAzimuthDegrees}
-      />
+      <ChartBackground geometry={geometry} lightLevel={getLightLevel(night, time)} />
+      <ChartGrid viewport={viewport} />
       <G fill="none" strokeLinecap="round">
         <Path
           d={geometry.constellationPath}

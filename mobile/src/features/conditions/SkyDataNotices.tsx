@@ -1,9 +1,5 @@
 import { findTonightDate } from '@atiya/core/astronomy/darkness';
-import {
-  computeOrbitAgeDays,
-  getOrbitExpiry,
-  ORBIT_STALE_AGE_DAYS,
-} from '@atiya/core/astronomy/iss/orbitAge';
+import { computeOrbitAgeDays, ORBIT_STALE_AGE_DAYS } from '@atiya/core/astronomy/iss/orbitAge';
 import { IMPHAL } from '@atiya/core/geography/coordinates';
 import {
   areConditionsStale,
@@ -20,9 +16,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
+import { formatOrbitExpiry, MISSING_ORBIT_MESSAGE } from '@/features/iss/orbitText';
 import { useNow } from '@/hooks/useNow';
 
-import { MISSING_ORBIT_MESSAGE } from '../iss/OrbitStatusCard';
 import { isOrbitUnavailable, useIssStatus } from '../iss/useIssStatus';
 import { getNight } from '../sky/nightCache';
 import { useConditions } from './useConditions';
@@ -47,7 +43,7 @@ function getOrbitWarning(elements: OrbitElements, now: Date): string | undefined
   const ageDays = computeOrbitAgeDays(elements, now);
   if (ageDays <= ORBIT_WARNING_AGE_DAYS) return undefined;
   if (ageDays <= ORBIT_STALE_AGE_DAYS) return 'The Space Station orbit goes stale within a day.';
-  const expiryDate = formatInstant(getOrbitExpiry(elements), 'dayMonth', 'society');
+  const expiryDate = formatOrbitExpiry(elements, 'society');
   return `The Space Station orbit is stale, and stops working on ${expiryDate}.`;
 }
 

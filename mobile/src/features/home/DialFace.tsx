@@ -1,6 +1,7 @@
 import type { Night } from '@atiya/core/astronomy/night';
-import type { TimeSpan } from '@atiya/core/astronomy/timeSpan';
+import { clipSpans, createSpan, type TimeSpan } from '@atiya/core/astronomy/timeSpan';
 import type { DisplayZone } from '@atiya/core/time/timeZone';
+import { millisecondsInDay } from 'date-fns/constants';
 import { type ReactElement, useId } from 'react';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
@@ -29,6 +30,8 @@ type Props = { night: Night; now: Date; zone: DisplayZone; size: number };
 
 export function DialFace({ night, now, zone, size }: Props): ReactElement {
   const glowId = useId();
+  const endMs = night.timeline.endsAt.getTime();
+  const moonUpSpans = clipSpans(night.moonUpSpans, createSpan(endMs - millisecondsInDay, endMs));
   const nowPoint = getDialPoint(getDialAngleDegrees(now, zone), RING_RADIUS);
 
   function renderArcs(
@@ -63,9 +66,7 @@ export function DialFace({ night, now, zone, size }: Props): ReactElement {
       </G>
       <G fill="none" strokeLinecap="round">
         <G strokeWidth={4}>{renderArcs(night.moonlessSpans, colors.accent)}</G>
-        <G strokeWidth={2}>
-          {renderArcs(night.moonUpSpans, colors.secondaryText, MOON_ARC_RADIUS)}
-        </G>
+        <G strokeWidth={2}>{renderArcs(moonUpSpans, colors.secondaryText, MOON_ARC_RADIUS)}</G>
       </G>
       <Circle cx={nowPoint.x} cy={nowPoint.y} r={12} fill={colors.highlight} fillOpacity={0.2} />
       <Circle cx={nowPoint.x} cy={nowPoint.y} r={6} fill={colors.highlight} />

@@ -63,11 +63,7 @@ export function NightDial({ tonight: { site, night, now } }: Props): ReactElemen
         <View>
           <DialFace night={night} now={now} zone={site.zone} size={size} />
           <View style={[StyleSheet.absoluteFill, styles.moon]}>
-            <MoonImage
-              observer={site.coordinates}
-              time={now}
-              size={Math.round(size * MOON_SIZE_FRACTION)}
-            />
+            <MoonImage night={night} time={now} size={Math.round(size * MOON_SIZE_FRACTION)} />
           </View>
         </View>
         {renderSunLabel(sunrise)}

@@ -1,5 +1,7 @@
 import { normalizeSignedDegrees } from '@atiya/core/astronomy/angles';
 import { getDurationMs, type TimeSpan } from '@atiya/core/astronomy/timeSpan';
+import type { ChartPoint } from '@atiya/core/chart/viewport';
+import { RADIANS_PER_DEGREE } from '@atiya/core/geography/coordinates';
 import { type DisplayZone, toWallClock } from '@atiya/core/time/timeZone';
 import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 
@@ -16,8 +18,8 @@ export function getDialAngleDegrees(time: Date, zone: DisplayZone): number {
   return (wallClock.getHours() + wallClock.getMinutes() / minutesInHour) * DIAL_DEGREES_PER_HOUR;
 }
 
-export function getDialPoint(angleDegrees: number, radius: number): { x: number; y: number } {
-  const angleRadians = (angleDegrees * Math.PI) / 180;
+export function getDialPoint(angleDegrees: number, radius: number): ChartPoint {
+  const angleRadians = angleDegrees * RADIANS_PER_DEGREE;
   return { x: radius * Math.sin(angleRadians), y: -radius * Math.cos(angleRadians) };
 }
 

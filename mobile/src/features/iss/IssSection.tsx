@@ -1,5 +1,3 @@
-import { getOrbitExpiry } from '@atiya/core/astronomy/iss/orbitAge';
-import { formatInstant } from '@atiya/core/time/formatting';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +12,7 @@ import { spacing } from '@/theme/tokens';
 import { useSite } from '../location/useSite';
 import { LivePosition } from './LivePosition';
 import { OrbitAgeNotice } from './OrbitAgeNotice';
+import { formatOrbitExpiry } from './orbitText';
 import { PassListRow } from './PassListRow';
 import { useVisiblePasses } from './useVisiblePasses';
 
@@ -40,7 +39,7 @@ export const IssSection = memo(function IssSection(): ReactElement {
             ) : (
               <ListRow
                 title={passes ? 'No visible passes' : 'Looking for passes…'}
-                subtitle={`From here, up to ${formatInstant(getOrbitExpiry(elements), 'dayMonth', site.zone)}`}
+                subtitle={`From here, up to ${formatOrbitExpiry(elements, site.zone)}`}
               />
             )}
           </View>

@@ -1,5 +1,3 @@
-import { getOrbitExpiry } from '@atiya/core/astronomy/iss/orbitAge';
-import { formatInstant } from '@atiya/core/time/formatting';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -7,6 +5,7 @@ import { useNow } from '@/hooks/useNow';
 
 import { HomeTile } from '../home/HomeTile';
 import { useCurrentSite } from '../location/useSite';
+import { formatOrbitExpiry } from './orbitText';
 import { formatPassPath, formatPassStart } from './passText';
 import { useIssStatus } from './useIssStatus';
 import { useVisiblePasses } from './useVisiblePasses';
@@ -23,7 +22,7 @@ export function NextPassTile(): ReactElement {
     if (!elements || !passes) return { title: 'One moment', detail: 'Finding passes…' };
     const [pass] = passes;
     if (!pass) {
-      const lastDate = formatInstant(getOrbitExpiry(elements), 'dayMonth', site.zone);
+      const lastDate = formatOrbitExpiry(elements, site.zone);
       return { title: 'None visible', detail: `Up to ${lastDate}` };
     }
     const title = formatPassStart(pass, { now, zone: site.zone }, 'weekdayTime');

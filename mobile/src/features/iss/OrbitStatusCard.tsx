@@ -1,5 +1,4 @@
-import { getOrbitExpiry, getOrbitFreshness } from '@atiya/core/astronomy/iss/orbitAge';
-import { formatInstant, getSocietyZoneSuffix } from '@atiya/core/time/formatting';
+import { getOrbitFreshness } from '@atiya/core/astronomy/iss/orbitAge';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -10,14 +9,8 @@ import { RowGroup } from '@/components/RowGroup';
 import { Skeleton } from '@/components/Skeleton';
 import { useNow } from '@/hooks/useNow';
 
+import { formatEpoch, formatOrbitExpiry, MISSING_ORBIT_MESSAGE } from './orbitText';
 import { isOrbitUnavailable, useIssStatus } from './useIssStatus';
-
-export const MISSING_ORBIT_MESSAGE =
-  'There is no recent Space Station orbit, so the app shows no position or passes.';
-
-export function formatEpoch(epochAt: string): string {
-  return formatInstant(epochAt, 'dateTime', 'society') + getSocietyZoneSuffix(epochAt);
-}
 
 export function OrbitStatusCard(): ReactElement {
   const query = useIssStatus();
@@ -32,7 +25,7 @@ export function OrbitStatusCard(): ReactElement {
         <RowGroup>
           <ListRow
             title={`Dated ${formatEpoch(elements.epochAt)}`}
-            subtitle={`In use now · expires ${formatInstant(getOrbitExpiry(elements), 'dayMonth', 'society')}`}
+            subtitle={`In use now · expires ${formatOrbitExpiry(elements, 'society')}`}
             trailing={
               getOrbitFreshness(elements, now) === 'fresh' ? (
                 <Badge label="Fresh" tone="success" />

@@ -1,6 +1,5 @@
 import type { IssPass } from '@atiya/core/astronomy/iss/passes';
-import { createUnitVector } from '@atiya/core/chart/projection';
-import type { ChartPoint } from '@atiya/core/chart/viewport';
+import { type ChartPoint, getAltitudeRadius, projectPosition } from '@atiya/core/chart/viewport';
 import { RADIANS_PER_DEGREE } from '@atiya/core/geography/coordinates';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import { fontFamilies } from '@/theme/typography';
 type Props = { pass: IssPass };
 
 const VIEW_SIZE = 208;
-const HORIZON_RADIUS = 84;
+const HORIZON = { x: 0, y: 0, radius: 84 };
 const RING_ALTITUDES_DEGREES = [30, 60];
 const LABEL_ALTITUDE_DEGREES = -7.5;
 const CARDINAL_LABELS = ['N', 'E', 'S', 'W'];
@@ -20,9 +19,7 @@ const NEARLY_STRAIGHT_RADIUS = 10_000;
 
 /** Stereographic, as on the sky chart: the zenith at the origin, north up and east on the left. */
 function projectDirection(azimuthDegrees: number, altitudeDegrees: number): ChartPoint {
-  const { x: north, y: east, z: up } = createUnitVector(azimuthDegrees, altitudeDegrees);
-  const scale = -HORIZON_RADIUS / (1 + up);
-  return { x: scale * east, y: scale * north };
+  return projectPosition({ altitudeDegrees, azimuthDegrees }, HORIZON, 180);
 }
 
 /** The circular arc through three points, and its direction at `end`. `peak` may equal an end. */
@@ -61,11 +58,11 @@ export function PassDiagram({ pass }: Props): ReactElement {
         height={VIEW_SIZE}
         viewBox={`${-VIEW_SIZE / 2} ${-VIEW_SIZE / 2} ${VIEW_SIZE} ${VIEW_SIZE}`}
       >
-        <Circle r={HORIZON_RADIUS} fill={colors.background} stroke={colors.accentBorder} />
+        <Circle r={HORIZON.radius} fill={colors.background} stroke={colors.accentBorder} />
         {RING_ALTITUDES_DEGREES.map((altitudeDegrees) => (
           <Circle
             key={altitudeDegrees}
-            r={projectDirection(180, altitudeDegrees).y}
+            r={getAltitudeRadius(altitudeDegrees, HORIZON)}
             fill="none"
             stroke={colors.border}
           />

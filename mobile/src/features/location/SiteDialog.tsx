@@ -77,7 +77,7 @@ export function SiteDialog({ site, spots, onDismiss }: Props): ReactElement {
             key={spot.id}
             icon="moon-outline"
             title={spot.name}
-            subtitle={`Dark-sky spot · Bortle ${spot.bortle}`}
+            subtitle={`Dark-sky spot · Bortle\u00A0${spot.bortle}`}
             isSelected={site.name === spot.name}
             onPress={() => selectSite(toNamedSite(spot))}
           />

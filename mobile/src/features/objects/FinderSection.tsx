@@ -1,3 +1,4 @@
+import { describePosition } from '@atiya/core/astronomy/compass';
 import type { TimedPosition } from '@atiya/core/astronomy/track';
 import type { SkyObject } from '@atiya/core/catalog/skyObject';
 import { createFinderViewport } from '@atiya/core/chart/viewport';
@@ -11,7 +12,7 @@ import { Card } from '@/components/Card';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkyChart } from '@/features/chart/SkyChart';
 import type { SkyMoment } from '@/features/sky/skyMoment';
-import { describePosition } from '@/features/sky/skyText';
+import { createTimeParams } from '@/features/sky/timeParams';
 import { spacing } from '@/theme/tokens';
 
 const CHART_HEIGHT = 192;
@@ -22,16 +23,22 @@ export function FinderSection({ object, position, moment }: Props): ReactElement
   const navigation = useNavigation();
   const [width, setWidth] = useState(0);
   const { time } = position;
-  const isNow = moment.isLive && time.getTime() === moment.time.getTime();
+  const isNow = time.getTime() === moment.now.getTime();
+  const titlePrefix = time < moment.now ? 'Where it was' : 'Where to look';
 
   function openChart(): void {
-    navigation.navigate('SkyChart', { objectId: object.id, time: time.toISOString() });
+    const timeParams = createTimeParams({ ...moment, time, isLive: isNow });
+    navigation.navigate('SkyChart', { objectId: object.id, ...timeParams });
   }
 
   return (
     <>
       <SectionHeader
-        title={`Where to look ${isNow ? 'now' : `at ${formatInstant(time, 'time', moment.zone)}`}`}
+        title={
+          isNow
+            ? 'Where to look now'
+            : `${titlePrefix} at ${formatInstant(time, 'time', moment.zone)}`
+        }
         action={{ label: 'Open chart', onPress: openChart }}
       />
       <Card onPress={openChart} style={styles.card}>

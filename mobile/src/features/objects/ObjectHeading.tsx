@@ -20,10 +20,10 @@ type Props = { eyebrow: string; state: ObjectState; moment: SkyMoment };
 export function ObjectHeading({ eyebrow, state, moment }: Props): ReactElement {
   const { object, magnitude, visibility } = state;
   const { name, meiteilonName } = object;
-  const pictureSize = Math.min(
-    useWindowDimensions().width * PICTURE_WIDTH_FRACTION,
-    MAX_PICTURE_SIZE,
-  );
+  const { width, fontScale } = useWindowDimensions();
+  // With large text, a word such as "Andromeda" needs part of the picture's width.
+  const pictureSize =
+    Math.min(width * PICTURE_WIDTH_FRACTION, MAX_PICTURE_SIZE) / Math.max(fontScale, 1);
 
   return (
     <View style={styles.heading}>
@@ -33,6 +33,7 @@ export function ObjectHeading({ eyebrow, state, moment }: Props): ReactElement {
           <AppText
             variant="screenTitle"
             role="heading"
+            maxFontSizeMultiplier={1.15}
             style={name.length <= MAX_LARGE_TITLE_LENGTH && styles.largeTitle}
           >
             {name}

@@ -10,5 +10,5 @@ type Props = { night: Night; object: SkyObject; time: Date; size: number };
 /** Decorative. The Moon is drawn as it looks at `time`. */
 export function ObjectPicture({ night, object, time, size }: Props): ReactElement {
   if (object.kind !== 'moon') return <SkyObjectImage objectId={object.id} size={size} />;
-  return <MoonImage observer={night.frame.observer} time={time} size={size} />;
+  return <MoonImage night={night} time={time} size={size} />;
 }

@@ -1,7 +1,7 @@
 import type { Night } from '@atiya/core/astronomy/night';
 import type { ObjectSchedule } from '@atiya/core/astronomy/objectSchedule';
 import type { TimedPosition } from '@atiya/core/astronomy/track';
-import type { ObjectState } from '@atiya/core/astronomy/visibility';
+import { isSolarSystemObject, type SkyObject } from '@atiya/core/catalog/skyObject';
 import { formatInstant } from '@atiya/core/time/formatting';
 
 import type { SkyMoment } from '@/features/sky/skyMoment';
@@ -12,28 +12,37 @@ const LOW_TRANSIT_ALTITUDE_DEGREES = 5;
 /** `position` is when and where to look, or null if the object cannot be seen that night. */
 type ViewingAdvice = { headline: string; position: TimedPosition | null };
 
-function explainInvisibility(night: Night, transit: TimedPosition | null): string {
-  if (!transit) return 'It does not rise from here';
+function describeAltitude(altitudeDegrees: number): string {
+  return Math.round(altitudeDegrees) > 0
+    ? `${formatAltitude(altitudeDegrees)} high`
+    : 'on the horizon';
+}
+
+function explainInvisibility(
+  night: Night,
+  object: SkyObject,
+  transit: TimedPosition | null,
+): string {
+  if (!transit)
+    return `It does not rise ${isSolarSystemObject(object) ? 'on this night' : 'from here'}`;
+  if (object.kind === 'moon') return 'Up only in daylight';
   if (transit.altitudeDegrees < LOW_TRANSIT_ALTITUDE_DEGREES) return 'Too low to see from here';
   if (!night.sunDown) return 'The Sun does not set, so it stays hidden';
   if (!night.darkness) return 'The sky does not get dark enough';
-  return 'Up only in daylight or twilight';
+  return 'High enough only in daylight or twilight';
 }
 
+/** The schedule must start at the current time, so that a past best time is the last one. */
 export function createViewingAdvice(
   { best, transit }: ObjectSchedule,
-  state: ObjectState,
-  { night, time, zone, isLive }: SkyMoment,
+  object: SkyObject,
+  { night, now, zone }: SkyMoment,
 ): ViewingAdvice {
-  if (!best) return { headline: explainInvisibility(night, transit), position: null };
+  if (!best) return { headline: explainInvisibility(night, object, transit), position: null };
 
-  const hasPassed = isLive && best.time <= time;
-  if (hasPassed && state.visibility === 'visible') {
-    return {
-      headline: `Best now, ${formatAltitude(state.altitudeDegrees)} high`,
-      position: { ...state, time },
-    };
+  if (best.time.getTime() === now.getTime()) {
+    return { headline: `Best now, ${describeAltitude(best.altitudeDegrees)}`, position: best };
   }
-  const summary = `around ${formatInstant(best.time, 'time', zone)}, ${formatAltitude(best.altitudeDegrees)} high`;
-  return { headline: `${hasPassed ? 'Was best' : 'Best'} ${summary}`, position: best };
+  const summary = `around ${formatInstant(best.time, 'time', zone)}, ${describeAltitude(best.altitudeDegrees)}`;
+  return { headline: `${best.time < now ? 'Was best' : 'Best'} ${summary}`, position: best };
 }

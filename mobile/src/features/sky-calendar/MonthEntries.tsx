@@ -16,7 +16,7 @@ export function MonthEntries({ entries, site, now }: Props): ReactElement {
   const mainEntries = remainingEntries.length > 0 ? remainingEntries : entries;
   const earlierEntries = entries.filter((entry) => !mainEntries.includes(entry));
   const isInProgress = earlierEntries.length > 0;
-  const highlight = findHighlight(mainEntries);
+  const highlight = findHighlight(remainingEntries);
 
   function renderEntry(entry: SkyCalendarEntry): ReactElement {
     return <CalendarEntryCard key={entry.id} entry={entry} site={site} />;

@@ -19,7 +19,7 @@ function describeSunEvents({ sunDown, sunsetAt, sunriseAt }: Night, zone: Displa
   if (!sunsetAt && !sunriseAt) return 'The Sun does not rise here on this day.';
   return [
     sunsetAt && `Sunset ${formatInstant(sunsetAt, 'time', zone)}`,
-    sunriseAt && `Sunrise ${formatInstant(sunriseAt, 'time', zone)}`,
+    sunriseAt && `Sunrise\u00A0${formatInstant(sunriseAt, 'time', zone)}`,
   ]
     .filter(Boolean)
     .join(' · ');

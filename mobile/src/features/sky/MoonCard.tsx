@@ -34,7 +34,7 @@ export function MoonCard({ moment }: Props): ReactElement {
     <Card onPress={() => navigation.navigate('ObjectDetail', { objectId: MOON_OBJECT.id })}>
       <View style={styles.summary}>
         <View style={styles.glow}>
-          <MoonImage observer={night.frame.observer} time={time} size={78} />
+          <MoonImage night={night} time={time} size={78} />
         </View>
         <View style={styles.text}>
           <AppText variant="eyebrow">Moon</AppText>

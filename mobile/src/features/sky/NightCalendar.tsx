@@ -4,6 +4,7 @@ import {
   type NightSummary,
 } from '@atiya/core/astronomy/monthOfNights';
 import type { Observer } from '@atiya/core/astronomy/observer';
+import type { CalendarMonth } from '@atiya/core/time/calendarMonth';
 import { formatCalendarDate } from '@atiya/core/time/formatting';
 import type { CalendarDate } from '@atiya/core/time/timeZone';
 import { type ReactElement, useState } from 'react';
@@ -27,15 +28,21 @@ type Props = {
 };
 
 /** In the current month, only the nights from tonight onwards are candidates. */
-function describeDarkestNight(summaries: NightSummary[], tonightDate: CalendarDate): string {
+function describeDarkestNight(
+  summaries: NightSummary[],
+  month: CalendarMonth,
+  tonightDate: CalendarDate,
+): string {
   const tonightIndex = summaries.findIndex(({ date }) => date === tonightDate);
   const [darkest] = summaries
     .slice(Math.max(tonightIndex, 0))
     .sort((first, second) => second.moonlessHours - first.moonlessHours);
-  const period = tonightIndex > 0 ? 'left this month' : 'this month';
-  if (!darkest?.moonlessHours) return `There is no moonless darkness ${period}.`;
+  const monthName = formatCalendarDate(`${month}-01`, 'longMonth');
+  const period = tonightIndex > 0 ? `left in ${monthName}` : `in ${monthName}`;
+  const verb = summaries.every(({ date }) => date < tonightDate) ? 'was' : 'is';
+  if (!darkest?.moonlessHours) return `There ${verb} no moonless darkness ${period}.`;
   const date = formatCalendarDate(darkest.date, 'weekdayDate');
-  return `${date} is the darkest night ${period}, with ${darkest.moonlessHours.toFixed(1)} moonless hours.`;
+  return `${date} ${verb} the darkest night ${period}, with ${darkest.moonlessHours.toFixed(1)} moonless hours.`;
 }
 
 export function NightCalendar({
@@ -86,7 +93,7 @@ export function NightCalendar({
         <Notice
           tone="accent"
           icon="sparkles-outline"
-          message={describeDarkestNight(summaries, tonightDate)}
+          message={describeDarkestNight(summaries, month, tonightDate)}
         />
       )}
     </>

@@ -58,7 +58,7 @@ export function NightCell({ date, summary, isTonight, isSelected, onPress }: Pro
         />
       </Svg>
       <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {summary ? `${moonlessHours} h` : '–'}
+        {summary ? `${moonlessHours}h` : '–'}
       </AppText>
       <View style={styles.bar}>
         <View style={[styles.bar, styles.filledBar, { width: BAR_WIDTH * moonlessFraction }]} />

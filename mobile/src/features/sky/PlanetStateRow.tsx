@@ -55,7 +55,7 @@ export function PlanetStateRow({ state, moment }: Props): ReactElement {
             : getVisibilityLabel(state, moment)}
         </AppText>
         <AppText variant="caption">
-          {describeNextHorizonEvent(state, moment)} · mag {formatMagnitude(state.magnitude)}
+          {describeNextHorizonEvent(state, moment)} · mag&nbsp;{formatMagnitude(state.magnitude)}
         </AppText>
       </View>
       {width / fontScale >= MIN_WIDTH_WITH_SPARKLINE && (

@@ -6,6 +6,7 @@ import { useSkySelectionStore } from '@/state/skySelectionStore';
 
 import { BrightStarsSection } from './BrightStarsSection';
 import { DarknessCard } from './DarknessCard';
+import { DeferredContent } from './DeferredContent';
 import { MoonCard } from './MoonCard';
 import { PlanetsSection } from './PlanetsSection';
 import { createSkyMoment } from './skyMoment';
@@ -25,10 +26,12 @@ export function SkyAtSelectedTime({ selectedNight }: Props): ReactElement {
       <AllSkyChart night={night} time={moment.time} />
       <TimeControl moment={moment} onChange={useSkySelectionStore.setState} />
       <MoonCard moment={moment} />
-      <DarknessCard night={night} zone={site.zone} isTonight={isTonight} />
-      <PlanetsSection moment={moment} />
-      <BrightStarsSection moment={moment} />
-      <ConditionsSection site={site} night={night} time={moment.time} />
+      <DeferredContent>
+        <DarknessCard night={night} zone={site.zone} isTonight={isTonight} />
+        <PlanetsSection moment={moment} />
+        <BrightStarsSection moment={moment} />
+        <ConditionsSection site={site} night={night} time={moment.time} />
+      </DeferredContent>
     </>
   );
 }

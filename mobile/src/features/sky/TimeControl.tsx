@@ -1,4 +1,4 @@
-import { isWithinSpan } from '@atiya/core/astronomy/timeSpan';
+import { isMoonUp } from '@atiya/core/astronomy/night';
 import { getLightLevel, type LightLevel } from '@atiya/core/astronomy/twilight';
 import { formatInstant, getSocietyZoneSuffix } from '@atiya/core/time/formatting';
 import type { ReactElement } from 'react';
@@ -29,8 +29,8 @@ export function TimeControl({
 }: Props): ReactElement {
   const clockTime =
     formatInstant(time, 'time', zone) + (zone === 'society' ? getSocietyZoneSuffix(time) : '');
-  const isMoonUp = night.moonUpSpans.some((span) => isWithinSpan(time, span));
-  const lightText = `${LIGHT_LEVEL_LABELS[getLightLevel(night, time)]} · ${isMoonUp ? 'Moon up' : 'No Moon'}`;
+  const moonText = isMoonUp(night, time) ? 'Moon\u00A0up' : 'No\u00A0Moon';
+  const lightText = `${LIGHT_LEVEL_LABELS[getLightLevel(night, time)]} · ${moonText}`;
 
   return (
     <View>

@@ -11,6 +11,7 @@ export type SkyMoment = {
   night: Night;
   zone: DisplayZone;
   time: Date;
+  now: Date;
   /** True when `time` is the current time. */
   isLive: boolean;
   /** A time on a different date from this one is shown with its weekday. */
@@ -29,8 +30,8 @@ export function createSkyMoment(
 ): SkyMoment {
   const referenceTime = isTonight ? now : night.timeline.startsAt;
   if (sliderTime && isWithinSpan(sliderTime, night.timeline)) {
-    return { night, zone, referenceTime, time: sliderTime, isLive: false };
+    return { night, zone, now, referenceTime, time: sliderTime, isLive: false };
   }
   const time = isTonight ? now : getDefaultTime(night, zone);
-  return { night, zone, referenceTime, time, isLive: isTonight };
+  return { night, zone, now, referenceTime, time, isLive: isTonight };
 }

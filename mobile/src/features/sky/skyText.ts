@@ -1,18 +1,20 @@
 import type { HorizonEvent } from '@atiya/core/astronomy/altitudeSearch';
-import { getCompassDirection } from '@atiya/core/astronomy/compass';
+import { describePosition, getCompassDirection } from '@atiya/core/astronomy/compass';
 import type { MoonPhase } from '@atiya/core/astronomy/moonPhase';
 import type { Night } from '@atiya/core/astronomy/night';
 import type { HorizontalPosition } from '@atiya/core/astronomy/positions';
-import { findLongestSpan, type TimeSpan } from '@atiya/core/astronomy/timeSpan';
+import { findLongestSpan, getDurationMs, type TimeSpan } from '@atiya/core/astronomy/timeSpan';
 import type { ObjectState, Visibility } from '@atiya/core/astronomy/visibility';
 import { formatInstant, formatTimeFrom } from '@atiya/core/time/formatting';
 import type { DisplayZone } from '@atiya/core/time/timeZone';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Stat } from '@/components/StatRow';
 
 import type { SkyMoment } from './skyMoment';
 
-const OVERHEAD_ALTITUDE_DEGREES = 85;
+/** A shorter moonless span at the end of darkness is already in morning twilight. */
+const MIN_DARKEST_SPAN_MS = millisecondsInHour;
 
 const VISIBILITY_LABELS: Record<Visibility, string> = {
   visible: 'Visible',
@@ -43,16 +45,10 @@ export function formatAltitude(altitudeDegrees: number): string {
   return `${formatSignedNumber(altitudeDegrees, 0)}°`;
 }
 
-/** "26° E" */
+/** "26° E", for an object that has risen. Its centre is below 0° for the first minutes. */
 export function formatPosition({ altitudeDegrees, azimuthDegrees }: HorizontalPosition): string {
-  return `${formatAltitude(altitudeDegrees)} ${getCompassDirection(azimuthDegrees).short}`;
-}
-
-/** "26° up in the east" */
-export function describePosition({ altitudeDegrees, azimuthDegrees }: HorizontalPosition): string {
   const altitude = formatAltitude(Math.max(altitudeDegrees, 0));
-  if (altitudeDegrees >= OVERHEAD_ALTITUDE_DEGREES) return `${altitude} up, overhead`;
-  return `${altitude} up in the ${getCompassDirection(azimuthDegrees).long}`;
+  return `${altitude}\u00A0${getCompassDirection(azimuthDegrees).short}`;
 }
 
 /** "17:38 – 05:08" */
@@ -77,14 +73,16 @@ export function describeVisibility(state: ObjectState, moment: SkyMoment): strin
   const timeSuffix = moment.isLive ? '' : ` at ${formatInstant(moment.time, 'time', moment.zone)}`;
   const label = getVisibilityLabel(state, moment);
   if (state.visibility === 'visible') return `${label}${timeSuffix} · ${describePosition(state)}`;
-  if (state.appearsAt) return `${VISIBILITY_LABELS[state.visibility]} · ${label.toLowerCase()}`;
+  if (state.appearsAt)
+    return `${VISIBILITY_LABELS[state.visibility]}${timeSuffix} · ${label.toLowerCase()}`;
   return label + timeSuffix;
 }
 
 /** "Rose" with "19:02", or "Sets" with "Fri 07:58" */
 export function createHorizonEventStat(event: HorizonEvent, moment: SkyMoment): Stat {
+  const isPast = event.time <= moment.time && event.time <= moment.now;
   return {
-    label: HORIZON_EVENT_LABELS[event.kind][event.time <= moment.time ? 'past' : 'future'],
+    label: HORIZON_EVENT_LABELS[event.kind][isPast ? 'past' : 'future'],
     value: formatTimeFrom(event.time, moment.referenceTime, moment.zone),
   };
 }
@@ -101,9 +99,12 @@ export function summarizeNight(night: Night, zone: DisplayZone): string {
       ? `from ${formatSiteTime(darkness.startsAt)}`
       : 'all day';
   const moonless = findLongestSpan(moonlessSpans);
-  if (!moonless) return `Dark ${darknessStart}, Moon up all night`;
+  if (!moonless) return `Dark ${darknessStart}, Moon up throughout`;
   if (moonless.startsAt > darkness.startsAt) {
-    return `Darkest after moonset at ${formatSiteTime(moonless.startsAt)}`;
+    const moonset = formatSiteTime(moonless.startsAt);
+    return getDurationMs(moonless) < MIN_DARKEST_SPAN_MS
+      ? `Dark ${darknessStart}, Moon up until ${moonset}`
+      : `Darkest after moonset at ${moonset}`;
   }
   if (moonless.endsAt < darkness.endsAt) {
     return `Dark ${darknessStart}, no Moon until ${formatSiteTime(moonless.endsAt)}`;

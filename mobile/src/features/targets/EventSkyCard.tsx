@@ -59,9 +59,7 @@ export function EventSkyCard({
           {sky.objects.map((object) => (
             <View key={object.id} style={styles.object}>
               <ObjectPicture night={sky.night} object={object} time={sky.time} size={48} />
-              <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.label}>
-                {getShortName(object)}
-              </AppText>
+              <AppText variant="caption">{getShortName(object)}</AppText>
             </View>
           ))}
         </View>
@@ -73,7 +71,16 @@ export function EventSkyCard({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   text: { flex: 1, gap: spacing.tiny },
-  objects: { flexDirection: 'row', marginHorizontal: -spacing.small },
-  object: { width: `${100 / MAX_EVENT_OBJECT_COUNT}%`, alignItems: 'center', gap: 2 },
-  label: { textAlign: 'center' },
+  objects: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.small,
+    marginHorizontal: -spacing.small,
+  },
+  object: {
+    paddingHorizontal: 2,
+    minWidth: `${100 / MAX_EVENT_OBJECT_COUNT}%`,
+    alignItems: 'center',
+    gap: 2,
+  },
 });

@@ -1,3 +1,4 @@
+import { describePosition } from '@atiya/core/astronomy/compass';
 import type { RankedTarget } from '@atiya/core/astronomy/targetRanking';
 import { formatInstant } from '@atiya/core/time/formatting';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { ObjectPicture } from '@/features/objects/ObjectPicture';
 import { useLogObservation } from '@/features/objects/useLogObservation';
 import { AltitudeSparkline } from '@/features/sky/AltitudeSparkline';
-import { describePosition, formatPosition } from '@/features/sky/skyText';
+import { formatPosition } from '@/features/sky/skyText';
 import type { SelectedNight } from '@/features/sky/useSelectedNight';
 import { spacing } from '@/theme/tokens';
 
@@ -36,7 +37,12 @@ export function RankedTargetRow({
     <View style={styles.row}>
       <Touchable
         aria-label={isWashedOutByMoon ? `${description}. ${WASH_OUT_NOTE}` : description}
-        onPress={() => navigation.navigate('ObjectDetail', { objectId: object.id })}
+        onPress={() =>
+          navigation.navigate('ObjectDetail', {
+            objectId: object.id,
+            nightDate: isTonight ? null : night.date,
+          })
+        }
         style={styles.target}
       >
         <ObjectPicture night={night} object={object} time={time} size={44} />

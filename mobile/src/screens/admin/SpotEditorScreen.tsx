@@ -1,9 +1,9 @@
 import { type Spot, spotInputSchema } from '@atiya/core/schemas/spot';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
+import { CoordinateField } from '@/components/form/CoordinateField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
@@ -13,9 +13,6 @@ import { BortleScale } from '@/features/spots/BortleScale';
 import { parseNumberInput } from '@/utils/parseNumberInput';
 
 const BORTLE_OPTIONS = BORTLE_VALUES.map((value) => ({ value, label: String(value) }));
-
-// The numeric keyboard on iOS has no minus sign.
-const COORDINATE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type Props = StaticScreenProps<{ spot?: Spot }>;
 
@@ -48,18 +45,18 @@ export function SpotEditorScreen({ route }: Props): ReactElement {
       submitLabel="Save spot"
     >
       <TextField name="name" label="Name" autoCapitalize="words" nextField="lat" />
-      <TextField
+      <CoordinateField
         name="lat"
         label="Latitude"
         hint="Degrees north. Imphal is 24.817."
-        keyboardType={COORDINATE_KEYBOARD}
+
         nextField="lng"
       />
-      <TextField
+      <CoordinateField
         name="lng"
         label="Longitude"
         hint="Degrees east. Imphal is 93.937."
-        keyboardType={COORDINATE_KEYBOARD}
+
         nextField="notes"
       />
       <TextField

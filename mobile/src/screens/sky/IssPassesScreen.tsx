@@ -1,5 +1,3 @@
-import { getOrbitExpiry } from '@atiya/core/astronomy/iss/orbitAge';
-import { formatInstant } from '@atiya/core/time/formatting';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -12,6 +10,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { MissingOrbit } from '@/features/iss/MissingOrbit';
 import { NextPassCard } from '@/features/iss/NextPassCard';
 import { OrbitAgeNotice } from '@/features/iss/OrbitAgeNotice';
+import { formatOrbitExpiry } from '@/features/iss/orbitText';
 import { PassListRow } from '@/features/iss/PassListRow';
 import { useIssStatus } from '@/features/iss/useIssStatus';
 import { useVisiblePasses } from '@/features/iss/useVisiblePasses';
@@ -44,7 +43,7 @@ export function IssPassesScreen({ route }: Props): ReactElement {
         <EmptyState
           icon="moon-outline"
           title="No visible passes"
-          message={`Up to ${formatInstant(getOrbitExpiry(elements), 'dayMonth', site.zone)}, every pass here is too low, in daylight or in the Earth's shadow.`}
+          message={`Up to ${formatOrbitExpiry(elements, site.zone)}, every pass here is too low, in daylight or in the Earth's shadow.`}
         />
       )}
       {nextPass && <NextPassCard pass={nextPass} site={site} now={now} />}

@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { useSite } from '@/features/location/useSite';
 import { FinderSection } from '@/features/objects/FinderSection';
 import { MoonQuartersSection } from '@/features/objects/MoonQuartersSection';
 import { getNightLabel } from '@/features/objects/nightLabel';
@@ -19,14 +20,14 @@ import { useLogObservation } from '@/features/objects/useLogObservation';
 import { createViewingAdvice } from '@/features/objects/viewingAdvice';
 import { getImageCredit } from '@/features/sky/skyImages';
 import { createSkyMoment } from '@/features/sky/skyMoment';
-import { useSelectedNight } from '@/features/sky/useSelectedNight';
-import { useSkySelectionStore } from '@/state/skySelectionStore';
+import { resolveTimeParams, type TimeParams } from '@/features/sky/timeParams';
+import { useNight } from '@/features/sky/useSelectedNight';
 
-type Props = StaticScreenProps<{ objectId: string }>;
+type Props = StaticScreenProps<{ objectId: string } & TimeParams>;
 
 export function ObjectDetailScreen({ route }: Props): ReactElement {
-  const selection = useSelectedNight();
-  const sliderTime = useSkySelectionStore((state) => state.sliderTime);
+  const { nightDate, sliderTime } = resolveTimeParams(route.params);
+  const selection = useNight(useSite(), nightDate);
   const logObservation = useLogObservation();
   const object = findSkyObject(route.params.objectId);
 
@@ -40,8 +41,8 @@ export function ObjectDetailScreen({ route }: Props): ReactElement {
 
   const moment = createSkyMoment(selection, sliderTime);
   const state = computeObjectState(moment.night, object, moment.time);
-  const schedule = computeObjectSchedule(moment.night, object);
-  const { headline, position } = createViewingAdvice(schedule, state, moment);
+  const schedule = computeObjectSchedule(moment.night, object, moment.now);
+  const { headline, position } = createViewingAdvice(schedule, object, moment);
   const eyebrow = `${getKindName(object)} · in ${findConstellationName(object, moment.time)}`;
   const otherNames = listOtherNames(object);
   const imageCredit = getImageCredit(object.id);

@@ -1,8 +1,6 @@
-import { findTonightDate } from '@atiya/core/astronomy/darkness';
 import { findSkyObject } from '@atiya/core/catalog/catalog';
 import { formatCalendarDate } from '@atiya/core/time/formatting';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { subMinutes } from 'date-fns/subMinutes';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
@@ -10,31 +8,27 @@ import { Divider } from '@/components/Divider';
 import { RedModeButton } from '@/components/layout/RedModeButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ChartSelectionRow } from '@/features/chart/ChartSelectionRow';
+import { CompassHint } from '@/features/chart/CompassHint';
 import { InteractiveChart } from '@/features/chart/InteractiveChart';
-import { type Site, useSite } from '@/features/location/useSite';
+import { useCompassFollowing } from '@/features/chart/useCompassFollowing';
+import { useSite } from '@/features/location/useSite';
 import { createSkyMoment } from '@/features/sky/skyMoment';
 import { TimeControl } from '@/features/sky/TimeControl';
+import { resolveTimeParams, type TimeParams } from '@/features/sky/timeParams';
 import { useNight } from '@/features/sky/useSelectedNight';
-import { type TimeSelection, useSkySelectionStore } from '@/state/skySelectionStore';
 import { spacing } from '@/theme/tokens';
 
 // A new element on each slider step would update the native header each time.
 const HEADER_ACTION = <RedModeButton />;
 
-type Props = StaticScreenProps<{ objectId?: string; time?: string } | undefined>;
-
-function getInitialTimeSelection(site: Site, time: string | undefined): TimeSelection {
-  if (time === undefined) return useSkySelectionStore.getState();
-  // A best time can be exactly sunrise, which belongs to the night that it ends.
-  const nightDate = findTonightDate(site.coordinates, subMinutes(time, 1));
-  return { nightDate, sliderTime: new Date(time) };
-}
+type Props = StaticScreenProps<({ objectId?: string } & TimeParams) | undefined>;
 
 export function SkyChartScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const site = useSite();
+  const compass = useCompassFollowing();
   // Local state, so that a slider step here does not also render the Sky tab behind this screen.
-  const [selection, setSelection] = useState(() => getInitialTimeSelection(site, params?.time));
+  const [selection, setSelection] = useState(() => resolveTimeParams(params));
   const [object, setObject] = useState(
     params?.objectId ? findSkyObject(params.objectId) : undefined,
   );
@@ -69,11 +63,13 @@ export function SkyChartScreen({ route: { params } }: Props): ReactElement {
             height={layout.height}
             night={moment.night}
             time={moment.time}
+            compass={compass}
             selectedObject={object}
             onSelect={setObject}
           />
         )}
       </View>
+      {compass.heading && <CompassHint heading={compass.heading} />}
     </ScreenFrame>
   );
 }

@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SkyToolTiles } from '@/features/community/SkyToolTiles';
 import { IssSection } from '@/features/iss/IssSection';
 import { LocationChip } from '@/features/location/LocationChip';
+import { DeferredContent } from '@/features/sky/DeferredContent';
 import { SkyAtSelectedTime } from '@/features/sky/SkyAtSelectedTime';
 import { useSelectedNight } from '@/features/sky/useSelectedNight';
 import { refetchServerQueries } from '@/services/queryClient';
@@ -36,13 +37,15 @@ export function SkyScreen(): ReactElement {
       onRefresh={refetchServerQueries}
     >
       <SkyAtSelectedTime selectedNight={selectedNight} />
-      <IssSection />
-      <SectionHeader title="Plan ahead" />
-      <SkyToolTiles />
+      <DeferredContent>
+        <IssSection />
+        <SectionHeader title="Plan ahead" />
+        <SkyToolTiles />
+      </DeferredContent>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  selectors: { flexDirection: 'row', gap: spacing.small },
+  selectors: { flexShrink: 1, flexDirection: 'row', gap: spacing.small },
 });

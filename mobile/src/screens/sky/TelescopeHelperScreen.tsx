@@ -1,7 +1,7 @@
 import type { RankingSpanOption, TargetFilter } from '@atiya/core/astronomy/targetRanking';
 import { isWithinSpan } from '@atiya/core/astronomy/timeSpan';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
@@ -69,23 +69,19 @@ export function TelescopeHelperScreen(): ReactElement {
         onChange={(value) => useInstrumentStore.setState({ instrument: value })}
       />
       <FilterChips options={TARGET_FILTER_OPTIONS} value={filter} onChange={setFilter} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.row}
-      >
+      <View style={styles.row}>
         <ChoiceChips
           options={listSpanOptions(isWithinSpan(ranking.now, darkness))}
           value={spanOption}
           onChange={setSpanOption}
         />
         <LocationChip />
-      </ScrollView>
+      </View>
       <RankingSummary ranking={ranking} />
     </ListScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
 });

@@ -8,10 +8,11 @@ import {
   readStoredText,
   renderApp,
   setNetworkConnected,
+  TEST_ADMIN,
   TEST_MEMBER,
-} from './support/renderApp';
+} from '../support/renderApp';
+import { fillFields, pressButton } from '../support/userActions';
 
-const ADMIN = { ...TEST_MEMBER, role: 'admin' };
 const MOIRANG = { latitudeDegrees: 24.51, longitudeDegrees: 93.78 };
 
 /** Rows on the UTC hour. The test clock, 15:30 UTC, is inside the third. */
@@ -104,17 +105,14 @@ describe('the Conditions card', () => {
 
 describe('the forecast editor', () => {
   async function submitCells(cells) {
-    for (const [label, text] of Object.entries(cells)) {
-      fireEvent.changeText(screen.getByLabelText(label), text);
-    }
-    fireEvent.press(screen.getByLabelText('Save forecast'));
-    await advanceTime(100);
+    await fillFields(cells);
+    await pressButton('Save forecast');
   }
 
   it('repeats each value until the next typed one, for every chosen site', async () => {
     apiMock.onGet('/spots').reply(200, [{ id: 'spot', name: 'Ukhrul', lat: 25.1, lng: 94.36 }]);
     apiMock.onPut('/admin/conditions').reply(200, { siteCount: 2 });
-    await renderApp('ForecastEditor', { member: ADMIN });
+    await renderApp('ForecastEditor', { member: TEST_ADMIN });
 
     fireEvent.press(screen.getByText('All sites'));
     await submitCells({
@@ -130,7 +128,7 @@ describe('the forecast editor', () => {
   });
 
   it('does not read an empty first hour as 0% cloud', async () => {
-    await renderApp('ForecastEditor', { member: ADMIN });
+    await renderApp('ForecastEditor', { member: TEST_ADMIN });
 
     await submitCells({ 'Seeing 1–5 at 21:00': '4' });
 
@@ -142,7 +140,7 @@ describe('the forecast editor', () => {
 it('warns in the Admin Queue shortly before the forecast goes stale', async () => {
   mockForecast('2027-01-14T12:50:00Z');
 
-  await renderApp('AdminQueue', { member: ADMIN });
+  await renderApp('AdminQueue', { member: TEST_ADMIN });
 
   expect(screen.getByText(/forecast for Imphal goes stale at 21:20/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking, Text } from 'react-native';
 
 import {
@@ -6,8 +6,9 @@ import {
   apiMock,
   renderApp,
   setNetworkConnected,
-  TEST_MEMBER,
-} from './support/renderApp';
+  TEST_ADMIN,
+} from '../support/renderApp';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -19,11 +20,6 @@ const UKHRUL = {
   bortle: 4,
   notes: 'By bus',
 };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
 
 describe('Sky Calendar', () => {
   async function renderCalendar(now) {
@@ -41,6 +37,15 @@ describe('Sky Calendar', () => {
     expect(screen.getByLabelText('Add to calendar: Quadrantids meteor shower')).toBeOnTheScreen();
     expect(screen.getByText(/^Look from 0\d:\d\d on Mon 4 Jan/)).toBeOnTheScreen();
     expect(screen.getByText('Could not load the entries from the society.')).toBeOnTheScreen();
+  });
+
+  it('recommends nothing in a month that has ended', async () => {
+    await renderCalendar('2027-02-10T06:30:00Z');
+
+    await pressButton('Previous month');
+
+    expect(screen.getByLabelText('Add to calendar: Quadrantids meteor shower')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Look from/)).not.toBeOnTheScreen();
   });
 
   it('puts the eye-safety warning on a solar eclipse and in its calendar entry', async () => {
@@ -83,11 +88,9 @@ describe('Dark-Sky Map', () => {
 
 it('retries a new spot under the same id', async () => {
   apiMock.onPut().timeout();
-  await renderApp('SpotEditor', { params: {}, member: { ...TEST_MEMBER, role: 'admin' } });
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Test Ridge');
-  fireEvent.changeText(screen.getByLabelText('Latitude'), '25.2');
-  fireEvent.changeText(screen.getByLabelText('Longitude'), '94.1');
-  fireEvent.press(screen.getByRole('radio', { name: '2' }));
+  await renderApp('SpotEditor', { params: {}, member: TEST_ADMIN });
+  await fillFields({ Name: 'Test Ridge', Latitude: '25.2', Longitude: '94.1' });
+  await pressControl('radio', '2');
 
   await pressButton('Save spot');
   await pressButton('Retry');

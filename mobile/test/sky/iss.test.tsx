@@ -1,15 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { REFERENCE_ELEMENTS } from '../../core/test/astronomy/iss/referenceOrbit';
+import { AppText } from '@/components/AppText';
+
+import { REFERENCE_ELEMENTS } from '../../../core/test/astronomy/iss/referenceOrbit';
 import {
   advanceTime,
   apiMock,
   renderApp,
   setAppState,
   setNetworkConnected,
-  TEST_MEMBER,
-} from './support/renderApp';
+  TEST_ADMIN,
+} from '../support/renderApp';
+import { pressButton } from '../support/userActions';
+
+jest.mock('@/components/AppText', () => ({
+  AppText: jest.fn(jest.requireActual('@/components/AppText').AppText),
+}));
 
 /** The next visible pass over Imphal in iss-passes.csv starts at 12:01:26 UTC. */
 const NOW = '2026-11-08T10:00:00Z';
@@ -18,7 +25,6 @@ const STATUS = {
   position: { latitudeDegrees: 1, longitudeDegrees: 2, altitudeKm: 414.6, speedKmPerSecond: 7.66 },
   elements: REFERENCE_ELEMENTS,
 };
-const ADMIN = { ...TEST_MEMBER, role: 'admin' };
 
 beforeEach(() => {
   jest.setSystemTime(new Date(NOW));
@@ -27,11 +33,6 @@ beforeEach(() => {
 
 function countPolls() {
   return apiMock.history.get.filter(({ url }) => url === '/iss').length;
-}
-
-async function pressButton(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(100);
 }
 
 async function renderPasses(options) {
@@ -56,6 +57,19 @@ describe('live position', () => {
     for (const text of ['415 km', '27,580 km/h', 'Live']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('is the only text that a poll renders', async () => {
+    await renderApp('Sky');
+    await advanceTime(1000);
+    const position = { ...STATUS.position, altitudeKm: 420 };
+    apiMock.onGet('/iss').reply(200, { ...STATUS, position });
+    AppText.mockClear();
+
+    await advanceTime(10_000);
+
+    const renderedTexts = new Set(AppText.mock.calls.map(([{ children }]) => children));
+    expect([...renderedTexts]).toEqual(['Altitude', '420 km', 'Speed', '27,580 km/h', 'Live']);
   });
 
   it('stops after exactly 3 failed requests', async () => {
@@ -185,7 +199,7 @@ it('tells an admin who imports an older orbit that the newer one stays', async (
     activeEpochAt: REFERENCE_ELEMENTS.epochAt,
   };
   apiMock.onPost('/admin/iss/orbit').reply(200, result);
-  await renderApp('OrbitEditor', { member: ADMIN });
+  await renderApp('OrbitEditor', { member: TEST_ADMIN });
 
   fireEvent.changeText(screen.getByLabelText('TLE or OMM JSON'), 'an older element set');
   await pressButton('Update orbit');
@@ -196,7 +210,7 @@ it('tells an admin who imports an older orbit that the newer one stays', async (
 it('warns in the Admin Queue a day before the orbit goes stale', async () => {
   jest.setSystemTime(new Date('2026-11-10T10:00:00Z'));
 
-  await renderApp('AdminQueue', { member: ADMIN });
+  await renderApp('AdminQueue', { member: TEST_ADMIN });
 
   expect(screen.getByText('The Space Station orbit goes stale within a day.')).toBeOnTheScreen();
 });

@@ -1,11 +1,13 @@
 import { computeTonight } from '@atiya/core/astronomy/night';
 import { IMPHAL } from '@atiya/core/geography/coordinates';
+import { screen } from '@testing-library/react-native';
 
 import { buildDialArcPath } from '@/features/home/dialGeometry';
 import { createNightHeadline } from '@/features/home/nightHeadline';
 
-const KIRUNA = { latitudeDegrees: 67.86, longitudeDegrees: 20.23 };
-const STOCKHOLM = { latitudeDegrees: 59.33, longitudeDegrees: 18.07 };
+import { KIRUNA, STOCKHOLM } from '../../../core/test/support/testSites';
+import { renderApp } from '../support/renderApp';
+
 const EVENING_TIME = '2027-01-14T12:00:00Z';
 
 function createHeadline(time, { observer = IMPHAL, forecast = [] } = {}) {
@@ -22,15 +24,32 @@ function createForecast({ cloudPct = 0, hourCount = 12, fetchedAt = EVENING_TIME
   }));
 }
 
+it('shows tonight at Imphal when every request fails', async () => {
+  await renderApp('Home');
+
+  expect(screen.getByText(/^Dark until 05:08, and moonless after 22:2\d\.$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Moon: First quarter. About 44% lit')).toBeOnTheScreen();
+  expect(screen.queryByText(/clear|cloud/i)).not.toBeOnTheScreen();
+});
+
 describe('the Home headline', () => {
   it.each([
     ['new Moon', '2027-01-07T12:00:00Z', 'A dark night ahead'],
     ['first quarter', '2027-01-15T12:00:00Z', 'Moonlit, then dark'],
     ['full Moon', '2027-01-22T12:00:00Z', 'A moonlit night ahead'],
     ['last quarter', '2027-01-29T12:00:00Z', 'Dark, then moonlit'],
+    ['02:00 IST after moonset', '2027-01-14T20:30:00Z', 'A dark night'],
     ['05:30 IST', '2027-01-15T00:00:00Z', 'Dawn is breaking'],
   ])('needs no forecast at %s', (_label, time, expectedTitle) => {
     expect(createHeadline(time).title).toBe(expectedTitle);
+  });
+
+  it.each([
+    ['2027-01-14T12:00+05:30', /^Dark from 17:38, and moonless after 22:2[3-7]\.$/],
+    ['2027-01-15T00:15+05:30', /^Dark until 05:08, and moonless throughout\.$/],
+    ['2027-01-31T02:00+05:30', /^Dark until 05:0\d, with the Moon up throughout\.$/],
+  ])('describes only the darkness that remains at %s', (time, expectedSubtitle) => {
+    expect(createHeadline(time).subtitle).toMatch(expectedSubtitle);
   });
 
   it.each([

@@ -2,12 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSkySelectionStore } from '@/state/skySelectionStore';
 
-import { renderApp } from './support/renderApp';
-
-const STOCKHOLM = {
-  name: 'Stockholm',
-  coordinates: { latitudeDegrees: 59.33, longitudeDegrees: 18.07 },
-};
+import { STOCKHOLM } from '../../../core/test/support/testSites';
+import { renderApp } from '../support/renderApp';
 
 function openObject(objectId) {
   return renderApp('ObjectDetail', { params: { objectId } });
@@ -42,6 +38,24 @@ describe('Object Detail', () => {
     expect(screen.getByText('ꯊꯥ · Tha')).toBeOnTheScreen();
   });
 
+  it('advises the morning passage of an object that has set and rises again', async () => {
+    jest.setSystemTime(new Date('2027-03-27T21:00+05:30'));
+
+    await openObject('m31');
+
+    expect(screen.getByText(/^Best around 04:2\d/)).toBeOnTheScreen();
+    expect(screen.getByText('Rises')).toBeOnTheScreen();
+  });
+
+  it('uses the past tense for an object that has set for the night', async () => {
+    jest.setSystemTime(new Date('2027-01-15T00:15+05:30'));
+
+    await openObject('saturn');
+
+    expect(screen.getByText(/^Was best around 17:/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Where it was at 17:/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['m31', 'Best now, 31° high'],
     ['polaris', /^It does not set from here/],
@@ -58,7 +72,10 @@ it.each([
   ['ObjectDetail', 'The sky does not get dark enough'],
   ['TelescopeHelper', 'No darkness on this night'],
 ])('%s says "%s" in Stockholm on 21 June', async (screenName, expectedText) => {
-  useSkySelectionStore.setState({ site: STOCKHOLM, nightDate: '2027-06-21' });
+  useSkySelectionStore.setState({
+    site: { name: 'Stockholm', coordinates: STOCKHOLM },
+    nightDate: '2027-06-21',
+  });
 
   await renderApp(screenName, { params: { objectId: 'm13' } });
 

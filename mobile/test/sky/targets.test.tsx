@@ -5,7 +5,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { computeEventSky } from '@/features/targets/eventSky';
 import { useSkySelectionStore } from '@/state/skySelectionStore';
 
-import { advanceTime, apiMock, renderApp, TEST_MEMBER, TEST_TIME } from './support/renderApp';
+import { apiMock, renderApp, TEST_MEMBER, TEST_TIME } from '../support/renderApp';
+import { pressButton, pressText } from '../support/userActions';
 
 const UKHRUL = { name: 'Ukhrul', coordinates: { latitudeDegrees: 25.12, longitudeDegrees: 94.36 } };
 
@@ -72,6 +73,16 @@ describe('Telescope Helper', () => {
     expect(screen.getByText('Pleiades')).toBeOnTheScreen();
   });
 
+  it('opens a target on the coming night between the end of darkness and sunrise', async () => {
+    jest.setSystemTime(new Date('2027-01-15T05:30+05:30'));
+    await renderApp('TelescopeHelper');
+
+    await pressText('Pleiades');
+
+    expect(screen.getByText('Fri 15 Jan · Imphal')).toBeOnTheScreen();
+    expect(screen.getByText(/^Best around 19:2\d/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Ukhrul', UKHRUL],
     ['', null],
@@ -81,8 +92,7 @@ describe('Telescope Helper', () => {
       useSkySelectionStore.setState({ site });
       await renderApp('TelescopeHelper', { member: TEST_MEMBER });
 
-      fireEvent.press(screen.getByLabelText('Log this: Pleiades'));
-      await advanceTime(10);
+      await pressButton('Log this: Pleiades');
 
       expect(screen.getByLabelText('Target')).toHaveDisplayValue('Pleiades');
       expect(screen.getByLabelText('Location (optional)')).toHaveDisplayValue(expectedLocation);
