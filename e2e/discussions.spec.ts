@@ -14,6 +14,12 @@ async function postThread(app, title) {
   await app.getButton('Post thread').click();
 }
 
+async function postReply(app, body) {
+  await app.getField('Your reply').fill(body);
+  await app.getButton('Send').click();
+  await expect(app.getField('Your reply')).toHaveValue('');
+}
+
 test('acceptance 6: Discussions is locked until the emailed code is entered', async ({
   app,
   backend,
@@ -60,9 +66,7 @@ test('a member posts, replies, edits and deletes', async ({ app, backend }) => {
 
   await postThread(app, 'Geminids');
   await app.getText('Geminids').click();
-  await app.getField('Your reply').fill('I am');
-  await app.getButton('Send').click();
-  await expect(app.getField('Your reply')).toHaveValue('');
+  await postReply(app, 'I am');
 
   await app.getButton('Options for reply by Test Member').click();
   await app.pressDialogButton('Edit');
@@ -74,6 +78,31 @@ test('a member posts, replies, edits and deletes', async ({ app, backend }) => {
   await app.pressDialogButton('Delete thread');
   await app.pressDialogButton('Delete');
   await expect(app.getText('No threads yet')).toBeVisible();
+});
+
+test('a new reply is shown in a thread with unloaded pages', async ({ app, backend }) => {
+  const { database } = backend;
+  const author = await insertMember(database, { name: 'Test Author' });
+  const thread = await insertThread(database, author);
+  const earlierReplies = Array.from({ length: 100 }, (_, index) => ({
+    threadId: thread.id,
+    memberId: author.id,
+    body: `Reply ${index + 1}`,
+    createdAt: new Date(Date.UTC(2020, 0, 1, 0, index)).toISOString(),
+  }));
+  await database.insertInto('replies').values(earlierReplies).execute();
+  await app.open('Thread', {
+    member: await insertMember(database),
+    params: { threadId: thread.id },
+  });
+
+  await postReply(app, 'I am');
+  await postReply(app, 'At nine');
+
+  await expect(app.getText('I am')).toBeInViewport();
+  await expect(app.getText('At nine')).toBeInViewport();
+  await app.getButton('Show earlier replies').click();
+  await expect(app.getText('Reply 1')).toBeVisible();
 });
 
 test('the third report hides a thread until an admin restores it', async ({ app, backend }) => {

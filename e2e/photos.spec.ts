@@ -12,6 +12,22 @@ async function sharePhoto(app) {
   await app.getButton('Upload photo').click();
 }
 
+function getZoomedPage(app, title) {
+  return app.getControl('img', title).locator('> [style*="scale(3)"]');
+}
+
+async function zoomPhoto(app, title) {
+  await app.getControl('img', title).dblclick();
+  await expect(getZoomedPage(app, title)).toBeVisible();
+}
+
+async function swipeLeft(app, title) {
+  await app.getControl('img', title).hover({ position: { x: 350, y: 300 } });
+  await app.page.mouse.down();
+  await app.page.mouse.move(50, 300, { steps: 10 });
+  await app.page.mouse.up();
+}
+
 test('acceptance 10: a photo appears in the gallery only after an admin approves it', async ({
   app,
   backend,
@@ -64,11 +80,7 @@ test('a member zooms, edits and deletes their own photo', async ({ app, backend 
   await app.getButton('View').click();
   await app.getButton('Orion, Pending').click();
 
-  await app.getControl('img', 'Orion').dblclick();
-  await expect(app.getControl('img', 'Orion').locator('> div')).toHaveCSS(
-    'transform',
-    /^matrix\(3,/,
-  );
+  await zoomPhoto(app, 'Orion');
 
   await app.getButton('Edit photo').click();
   await app.getField('Title').fill('The Sword');
@@ -79,6 +91,28 @@ test('a member zooms, edits and deletes their own photo', async ({ app, backend 
   await app.getButton('Delete photo').click();
   await app.pressDialogButton('Delete');
   await expect(app.getText('You have not shared a photo')).toBeVisible();
+});
+
+test('a swipe moves to the adjacent photo, unless the photo is zoomed', async ({
+  app,
+  backend,
+}) => {
+  const member = await insertMember(backend.database);
+  for (const [index, title] of ['Third', 'Second', 'First'].entries()) {
+    backend.clock.setNow(`2027-01-14T15:3${index}:00Z`);
+    await uploadPhoto(backend, member, { title });
+  }
+  await backend.database.updateTable('photos').set({ status: 'approved' }).execute();
+  await app.open('Gallery');
+  await app.getButton(/^First/).click();
+
+  await swipeLeft(app, 'First');
+  await zoomPhoto(app, 'Second');
+  await swipeLeft(app, 'Second');
+  await app.getButton('Previous photo').click();
+
+  await expect(app.getControl('heading', 'First')).toBeVisible();
+  await expect(getZoomedPage(app, 'First')).toHaveCount(0);
 });
 
 test('an admin sets a challenge, and a member joins and submits an approved photo', async ({
@@ -102,7 +136,7 @@ test('an admin sets a challenge, and a member joins and submits an approved phot
 
   await app.getButton('Join').click();
   await app.getButton('Submit').click();
-  await expect(app.getText('You can submit it once it is approved')).toBeVisible();
+  await expect(app.getText('Pending · You can submit it once it is approved')).toBeVisible();
   await app.getButton('Orion Approved').click();
   await app.pressDialogButton('Submit');
 

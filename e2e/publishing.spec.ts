@@ -19,7 +19,7 @@ test('a guest searches and reads articles offline once a list has loaded', async
 
   await app.setOffline(true);
   await app.getButton(/^Nobel Laureates/).click();
-  await app.page.getByPlaceholder('Search Nobel Laureates').fill('fowler');
+  await app.page.getByPlaceholder('Search articles').fill('fowler');
   await app.getButton(/^1983: /).click();
 
   await expect(app.getControl('heading', 'A weight limit for dead stars')).toBeVisible();
@@ -30,7 +30,7 @@ test('a guest searches and reads articles offline once a list has loaded', async
   ).toBeInViewport();
 });
 
-test('an admin uploads a featured image, and Home shows it with its credit', async ({
+test('an admin uploads a featured image, and Home shows it after a restart', async ({
   app,
   backend,
   page,
@@ -47,9 +47,8 @@ test('an admin uploads a featured image, and Home shows it with its credit', asy
   await app.getButton('Save featured image').click();
 
   await expect(app.getText('14 Jan 2027 · On Home')).toBeVisible();
-  await app.getButton('Back').click();
+  await app.open('Home');
   const slideImage = app.getButton('NGC 300. Image: ESO · CC BY 4.0').locator('img').last();
-  await slideImage.scrollIntoViewIfNeeded();
   await expect.poll(() => slideImage.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 

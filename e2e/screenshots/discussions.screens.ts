@@ -1,3 +1,5 @@
+import { insertAdmin, insertMember } from '../../server/test/support/insertMember';
+import { uploadPhoto } from '../../server/test/support/observations';
 import { loadScreenshotFixtures } from '../support/loadScreenshotFixtures';
 import { test } from '../support/test';
 
@@ -49,4 +51,19 @@ test('reported posts', async ({ app, backend }) => {
   await app.saveScreenshot('reported-posts');
   await app.getButton('Open thread').last().click();
   await app.saveScreenshot('thread-hidden');
+});
+
+test('a reported photo', async ({ app, backend }) => {
+  const { database } = backend;
+  const admin = await insertAdmin(database);
+  const upload = await uploadPhoto(backend, await insertMember(database));
+  await database.updateTable('photos').set({ status: 'approved' }).execute();
+  await database
+    .insertInto('reports')
+    .values({ targetType: 'photo', targetId: upload.json().id, reporterId: admin.id })
+    .execute();
+
+  await app.open('AdminQueue', { member: admin });
+  await app.getControl('img', 'The reported photo').waitFor();
+  await app.saveScreenshot('reported-photo');
 });

@@ -34,7 +34,7 @@ test('home and reading', async ({ app, backend }) => {
     await app.open('ContentList', { ...asGuest, params: { kind } });
     await app.saveScreenshot(`articles-${kind}`);
   }
-  await app.page.getByPlaceholder('Search Learning').fill('quasar jets');
+  await app.page.getByPlaceholder('Search articles').fill('quasar jets');
   await app.saveScreenshot('articles-no-match');
   await app.getButton('Show all').click();
   await app.getButton(/^Your first night out/).click();

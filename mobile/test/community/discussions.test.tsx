@@ -1,16 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setSession, useSessionStore } from '@/state/sessionStore';
 
+import { refetchOnForeground } from '../support/refetchOnForeground';
 import {
   advanceTime,
   apiMock,
   renderApp,
-  setAppState,
   setNetworkConnected,
   TEST_MEMBER,
   TEST_TIME,
 } from '../support/renderApp';
+import { fillFields, pressButton, pressText } from '../support/userActions';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -29,11 +30,6 @@ const THREAD = {
 };
 const REPLIES_URL = '/threads/thread-id/replies';
 
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(10);
-}
-
 async function openThread(overrides) {
   apiMock.onGet('/threads/thread-id').reply(200, { ...THREAD, ...overrides });
   apiMock.onGet(REPLIES_URL).reply(200, { items: [], nextCursor: null });
@@ -41,7 +37,7 @@ async function openThread(overrides) {
 }
 
 async function sendReply(body) {
-  fireEvent.changeText(screen.getByLabelText('Your reply'), body);
+  await fillFields({ 'Your reply': body });
   await pressText('Send');
 }
 
@@ -84,7 +80,7 @@ it('gives each posted reply its own id', async () => {
 
 it('keeps the reply through a new sign-in', async () => {
   await openThread();
-  fireEvent.changeText(screen.getByLabelText('Your reply'), 'A hood');
+  await fillFields({ 'Your reply': 'A hood' });
 
   await act(async () => setSession(null));
   await act(async () => setSession({ token: 'new-token', member: TEST_MEMBER }));
@@ -97,12 +93,33 @@ it('blocks an author after confirmation', async () => {
   await openThread();
   apiMock.onPut('/blocks/author-id').reply(204);
 
-  fireEvent.press(screen.getByLabelText('Options for thread by Test Author'));
-  await advanceTime(10);
+  await pressButton('Options for thread by Test Author');
   await pressText('Block member');
   await pressText('Block');
 
   expect(screen.getByText('Member blocked')).toBeOnTheScreen();
+});
+
+it('says that an open thread is no longer available once it is deleted', async () => {
+  await openThread();
+  apiMock.reset();
+  apiMock.onAny().reply(404, { code: 'NOT_FOUND', message: 'This is no longer available' });
+
+  await sendReply('A hood');
+
+  expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
+  expect(screen.queryByText(THREAD.body)).not.toBeOnTheScreen();
+});
+
+it('treats a 404 for a deletion as success', async () => {
+  await openThread({ memberId: TEST_MEMBER.id });
+  apiMock.onDelete().reply(404, { code: 'NOT_FOUND', message: 'This is no longer available' });
+
+  await pressButton('Options for thread by Test Author');
+  await pressText('Delete thread');
+  await pressText('Delete');
+
+  expect(screen.getByText('Thread deleted')).toBeOnTheScreen();
 });
 
 it('unblocks a member from the list', async () => {
@@ -125,9 +142,7 @@ describe('when Wi-Fi is connected but carries no data', () => {
     apiMock.reset();
     apiMock.onAny().timeout();
 
-    await setAppState('background');
-    await advanceTime(60_000);
-    await setAppState('active');
+    await refetchOnForeground();
     await advanceTime(5000);
 
     expect(apiMock.history.get.map((request) => request.url)).toContain('/threads');

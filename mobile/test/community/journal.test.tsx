@@ -1,11 +1,12 @@
 import { mockPickedImage } from '../support/mockImagePicker';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { countDrafts, discardDrafts } from '@/state/journalDraftStore';
 import { setSession } from '@/state/sessionStore';
 
 import { createFakeDevice } from '../../../dev/preview/createFakeDevice';
+import { createDelayedReply } from '../support/createDelayedReply';
 import {
   advanceTime,
   apiMock,
@@ -14,6 +15,7 @@ import {
   TEST_MEMBER,
   TEST_TIME,
 } from '../support/renderApp';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 const ENTRY_URL = /^\/journal\/[^/]+$/;
 const IMAGE_URL = /\/image$/;
@@ -21,23 +23,18 @@ const PREFILL = { target: 'Saturn', observedAt: TEST_TIME, locationName: 'Ukhrul
 
 let files;
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(50);
-}
-
 async function fillNewEntry() {
   await renderApp('Journal', { member: TEST_MEMBER, adapters: { files } });
-  await pressControl('New entry');
-  fireEvent.changeText(screen.getByLabelText('Target'), 'Saturn');
-  await pressControl('4', 'radio');
-  await pressControl('Choose a photo');
+  await pressButton('New entry');
+  await fillFields({ Target: 'Saturn' });
+  await pressControl('radio', '4');
+  await pressButton('Choose a photo');
 }
 
 async function saveDraftOffline() {
   await fillNewEntry();
   await setNetworkConnected(false);
-  await pressControl('Save entry');
+  await pressButton('Save entry');
 }
 
 async function restoreNetwork() {
@@ -68,9 +65,9 @@ beforeEach(() => {
 
 it('saves the prefilled target, time and site', async () => {
   await renderApp('JournalEditor', { member: TEST_MEMBER, params: { prefill: PREFILL } });
-  await pressControl('4', 'radio');
+  await pressControl('radio', '4');
 
-  await pressControl('Save entry');
+  await pressButton('Save entry');
 
   expect(apiMock.history.put.map(({ data }) => JSON.parse(data))).toEqual([
     { ...PREFILL, seeing: 4, notes: '' },
@@ -116,7 +113,7 @@ it('sends a draft and its photo once when the network returns, then deletes the 
 it('retries under the same id when the upload of the photo times out', async () => {
   apiMock.onPut(IMAGE_URL).timeout();
   await fillNewEntry();
-  await pressControl('Save entry');
+  await pressButton('Save entry');
   apiMock.onPut(IMAGE_URL).reply(204);
 
   await advanceTime(60_000);
@@ -151,7 +148,7 @@ it('neither shows nor sends a draft while another member is signed in', async ()
 
 it('does not send a draft that is open in the editor', async () => {
   await saveDraftOffline();
-  await pressControl(/Saturn/);
+  await pressButton(/Saturn/);
 
   await restoreNetwork();
 
@@ -177,4 +174,55 @@ it("deletes a draft's photo when the member's drafts are discarded", async () =>
 
   expect(files.deleteFile).toHaveBeenCalledWith('draft.jpg');
   expect(screen.getByText('No journal entries yet')).toBeOnTheScreen();
+});
+
+it('does not open a draft that is being sent', async () => {
+  await saveDraftOffline();
+  apiMock.onPut(ENTRY_URL).reply(createDelayedReply(5000, 200));
+
+  await restoreNetwork();
+
+  expect(screen.getByText('Saving to your journal')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Saturn/ })).not.toBeOnTheScreen();
+});
+
+describe('the editor of a saved entry', () => {
+  beforeEach(async () => {
+    const entry = { ...PREFILL, id: 'entry-id', seeing: 4, notes: '', imageUrl: null };
+    apiMock.onGet('/journal').reply(200, { items: [entry], nextCursor: null });
+    await renderApp('JournalEditor', { member: TEST_MEMBER, params: { entryId: entry.id } });
+  });
+
+  async function deleteEntry() {
+    await pressButton('Delete entry');
+    await pressButton('Delete');
+  }
+
+  it('offers no deletion while a save is in flight', async () => {
+    apiMock.onPut(ENTRY_URL).reply(createDelayedReply(5000, 200));
+
+    await pressButton('Save entry');
+
+    expect(screen.queryByText('Delete entry')).not.toBeOnTheScreen();
+    expect(screen.getByText('Edit entry')).toBeOnTheScreen();
+  });
+
+  it('sends no save while a deletion is in flight', async () => {
+    apiMock.onDelete(ENTRY_URL).reply(createDelayedReply(5000, 204));
+    await deleteEntry();
+
+    await pressButton('Save entry');
+
+    expect(apiMock.history.put).toHaveLength(0);
+  });
+
+  it('discards a refused draft when its entry is deleted', async () => {
+    apiMock.onPut(ENTRY_URL).reply(400, { code: 'INVALID_INPUT', message: 'Refused' });
+    apiMock.onDelete(ENTRY_URL).reply(204);
+    await pressButton('Save entry');
+
+    await deleteEntry();
+
+    expect(countDrafts(TEST_MEMBER.id)).toBe(0);
+  });
 });

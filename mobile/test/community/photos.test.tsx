@@ -1,22 +1,12 @@
 import { CONVERTED_URI, mockPickedImage } from '../support/mockImagePicker';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { applyPan, applyZoom } from '@/features/photos/zoomTransform';
 import { pickImage } from '@/services/pickImage';
 
-import {
-  advanceTime,
-  apiMock,
-  renderApp,
-  setNetworkConnected,
-  TEST_MEMBER,
-} from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
+import { apiMock, renderApp, setNetworkConnected, TEST_MEMBER } from '../support/renderApp';
+import { fillFields, pressButton } from '../support/userActions';
 
 describe('pickImage', () => {
   it.each([
@@ -55,8 +45,7 @@ describe('Photo Upload', () => {
     apiMock.onPost('/photos').networkError();
     await renderApp('PhotoUpload', { member: TEST_MEMBER });
     await pressButton('Choose a photo');
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Orion');
-    await advanceTime(10);
+    await fillFields({ Title: 'Orion' });
   });
 
   it('offers one resume, and shows an error when that fails too', async () => {

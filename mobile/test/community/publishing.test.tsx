@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { advanceTime, apiMock, renderApp, TEST_MEMBER } from '../support/renderApp';
+import { apiMock, renderApp, TEST_ADMIN, TEST_MEMBER } from '../support/renderApp';
+import { fillFields, pressButton } from '../support/userActions';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const NO_IMAGE = { imageId: null, imageUrl: null, thumbnailUrl: null, imageCredit: '' };
-const TEST_ADMIN = { ...TEST_MEMBER, role: 'admin' };
 
 const ARTICLE = {
   ...NO_IMAGE,
@@ -21,18 +21,11 @@ const ARTICLE = {
   position: 10,
 };
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
+function enterTitleAndText() {
+  return fillFields({ Title: 'A title', Text: '## A heading' });
 }
 
-async function enterTitleAndText() {
-  fireEvent.changeText(screen.getByLabelText('Title'), 'A title');
-  fireEvent.changeText(screen.getByLabelText('Text'), '## A heading');
-  await advanceTime(10);
-}
-
-describe('Home', () => {
+describe('the digest', () => {
   it.each([
     ['2027-01-11', 'Society digest · 11 Jan'],
     ['2026-01-14', 'Society digest · 14 Jan 2026'],
@@ -59,6 +52,12 @@ describe('reading', () => {
     for (const text of ['web', 'phone', 'script']) fireEvent.press(screen.getByText(text));
 
     expect(Linking.openURL.mock.calls).toEqual([['https://example.org']]);
+  });
+
+  it('sets emphasis in the italic font', async () => {
+    await renderArticle('The star *Betelgeuse*');
+
+    expect(screen.getByText('Betelgeuse')).toHaveStyle({ fontFamily: 'Figtree_400Regular_Italic' });
   });
 
   it('shows HTML as text', async () => {

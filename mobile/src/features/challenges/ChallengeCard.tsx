@@ -16,31 +16,47 @@ type Props = { challenge: Challenge; now: Date; accessory?: ReactNode };
 
 export function ChallengeCard({ challenge, now, accessory }: Props): ReactElement {
   const navigation = useNavigation();
+  const period = formatChallengePeriod(challenge, now);
 
+  // The button is behind the text, so `accessory` can share the goal's row without being nested.
   return (
     <Card style={styles.card}>
-      <ChallengeArt challenge={challenge} />
-      <LinearGradient
-        colors={[colors.transparent, colors.scrim, colors.background]}
-        locations={[0.15, 0.65, 1]}
-        style={StyleSheet.absoluteFill}
-      />
       <Touchable
+        aria-label={`${period}. ${challenge.goal}`}
         onPress={() => navigation.navigate('Challenge', { challengeId: challenge.id })}
-        style={styles.summary}
+        style={StyleSheet.absoluteFill}
       >
-        <AppText variant="eyebrow" color="accentText">
-          {formatChallengePeriod(challenge, now)}
-        </AppText>
-        <AppText variant="sectionTitle">{challenge.goal}</AppText>
+        <ChallengeArt challenge={challenge} />
+        <LinearGradient
+          colors={[colors.transparent, colors.scrim, colors.background]}
+          locations={[0.05, 0.55, 1]}
+          style={StyleSheet.absoluteFill}
+        />
       </Touchable>
-      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+      <View aria-hidden style={styles.text}>
+        <AppText variant="eyebrow" color="accentText">
+          {period}
+        </AppText>
+      </View>
+      <View style={styles.goalRow}>
+        <View aria-hidden style={[styles.text, styles.goal]}>
+          <AppText variant="sectionTitle">{challenge.goal}</AppText>
+        </View>
+        {accessory ? <View>{accessory}</View> : null}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 170, flexDirection: 'row', gap: 0, padding: 0 },
-  summary: { flex: 1, justifyContent: 'flex-end', padding: spacing.card, paddingTop: 72 },
-  accessory: { alignSelf: 'flex-end', marginRight: spacing.card, marginBottom: spacing.screen },
+  card: { minHeight: 170, justifyContent: 'flex-end', gap: 0, paddingTop: 72 },
+  text: { pointerEvents: 'none' },
+  goalRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
+  goal: { flexGrow: 1, flexBasis: 156 },
 });

@@ -2,7 +2,7 @@ import type { Challenge } from '@atiya/core/schemas/challenge';
 import { addImageUrls } from '@atiya/core/schemas/publishedImage';
 import type { ReactElement } from 'react';
 
-import { RowThumbnail } from '../photos/RowThumbnail';
+import { RowThumbnail } from '../images/RowThumbnail';
 
 type Props = { challenge: Challenge };
 

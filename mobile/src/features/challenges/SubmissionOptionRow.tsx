@@ -2,13 +2,12 @@ import type { JournalEntry } from '@atiya/core/schemas/journalEntry';
 import type { Photo } from '@atiya/core/schemas/photo';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 
 import { formatObservationTime } from '../journal/journalText';
 import { getPhotoRestriction } from '../photos/photoRestriction';
 import { PhotoRow } from '../photos/PhotoRow';
-import { RowThumbnail } from '../photos/RowThumbnail';
+import { RowThumbnail } from '../images/RowThumbnail';
 
 export type SubmissionOption = Photo | JournalEntry;
 
@@ -30,18 +29,16 @@ export function SubmissionOptionRow({ option, onPress }: Props): ReactElement {
   }
 
   const restriction = getPhotoRestriction(option);
-  if (restriction === null)
+  if (restriction === null) {
     return <PhotoRow photo={option} subtitle="Approved" onPress={onPress} />;
+  }
+  const explanation =
+    option.status === 'pending' ? 'You can submit it once it is approved' : 'Cannot be submitted';
   return (
     <ListRow
       leading={privateThumbnail}
       title={option.title}
-      subtitle={
-        option.status === 'pending'
-          ? 'You can submit it once it is approved'
-          : 'Cannot be submitted'
-      }
-      trailing={<Badge label={restriction.label} tone={restriction.tone} />}
+      subtitle={`${restriction.label} · ${explanation}`}
     />
   );
 }

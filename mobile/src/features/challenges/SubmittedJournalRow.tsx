@@ -10,7 +10,7 @@ import { RemoteImage } from '@/components/RemoteImage';
 import { radii } from '@/theme/tokens';
 
 import { formatObservationTime, formatSeeing } from '../journal/journalText';
-import { RowThumbnail } from '../photos/RowThumbnail';
+import { RowThumbnail } from '../images/RowThumbnail';
 
 type Props = { journalEntry: NonNullable<ChallengeEntry['journalEntry']>; memberName: string };
 

@@ -14,6 +14,7 @@ import { memberClient } from '@/services/apiClients';
 import { useMember } from '@/state/sessionStore';
 
 import { applyListFallback } from '../community/applyListFallback';
+import { type FilteredQuery, useBlockFilter } from '../discussions/useBlockFilter';
 
 export const CHALLENGE_QUERY_KEYS: QueryKey[] = [
   ['public', 'challenges'],
@@ -37,13 +38,15 @@ export function useChallenge(challengeId: string): QueryState<Challenge> {
   return applyListFallback(query, listedChallenge);
 }
 
-/** An admin's list includes the submitted journal entries. */
-export function useChallengeEntries(challengeId: string): UseInfiniteQueryResult<ChallengeEntry[]> {
+/** An admin's list is complete: it includes journal entries and the photos of blocked members. */
+export function useChallengeEntries(challengeId: string): FilteredQuery<ChallengeEntry> {
   const isAdminList = isAdmin(useMember());
-  return usePagedApiQuery({
+  const query = usePagedApiQuery<ChallengeEntry>({
     queryKey: [isAdminList ? 'member' : 'public', 'challenges', challengeId, 'entries'],
     url: `${isAdminList ? '/admin' : ''}/challenges/${challengeId}/entries`,
   });
+  const filteredQuery = useBlockFilter(query, (entry) => entry.photo?.memberId);
+  return isAdminList ? query : filteredQuery;
 }
 
 export function useParticipation(challengeId: string): UseQueryResult<Participation> {

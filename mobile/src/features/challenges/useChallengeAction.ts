@@ -23,9 +23,8 @@ export function useChallengeAction(challenge: Challenge, now: Date): ChallengeAc
   const entry = requirement === null ? participation.data?.entry : null;
 
   function joinChallenge(): void {
-    if (requirement === null)
-      joinMutation.run(undefined, () => showToast('You joined the challenge'));
-    else showToast(requirement.message, requirement.action);
+    if (requirement !== null) return showToast(requirement.message, requirement.action);
+    joinMutation.run(undefined, () => showToast('You joined the challenge'));
   }
 
   if (!isChallengeOpen(challenge, now)) return null;

@@ -30,7 +30,7 @@ export function ArticleLayout({ eyebrow, article, children }: Props): ReactEleme
       {summary ? <AppText style={styles.summary}>{summary}</AppText> : null}
       <View style={styles.readingTime}>
         <Icon name="time-outline" size={15} color="accentText" />
-        <AppText variant="secondary" color="accentText">
+        <AppText variant="secondary" color="accentText" style={styles.readingTimeText}>
           {describeArticle(article)}
         </AppText>
       </View>
@@ -57,4 +57,5 @@ export function ArticleLayout({ eyebrow, article, children }: Props): ReactEleme
 const styles = StyleSheet.create({
   summary: { fontSize: 16, lineHeight: 24 },
   readingTime: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  readingTimeText: { flex: 1 },
 });

@@ -9,7 +9,6 @@ import { SearchField } from '@/components/SearchField';
 import { Skeleton } from '@/components/Skeleton';
 
 import { searchArticles } from './articleText';
-import { CONTENT_SECTIONS } from './contentSections';
 import { useArticles } from './useArticles';
 
 type Props = ScreenHeadingProps & {
@@ -52,11 +51,7 @@ export function ArticleListLayout({ kind, children, ...layoutProps }: Props): Re
     >
       {children}
       {hasArticles && (
-        <SearchField
-          placeholder={`Search ${CONTENT_SECTIONS[kind].title}`}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField placeholder="Search articles" value={searchText} onChange={setSearchText} />
       )}
       {query.data && query.isIncomplete && (
         <Notice

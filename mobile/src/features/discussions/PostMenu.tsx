@@ -8,9 +8,9 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Touchable } from '@/components/Touchable';
+import { deleteIfPresent } from '@/features/community/deleteIfPresent';
 import { useReportAction } from '@/features/reports/useReportAction';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { memberClient } from '@/services/apiClients';
 import { requestConfirmation } from '@/state/confirmationStore';
 import { useMember } from '@/state/sessionStore';
 import { showToast } from '@/state/toastStore';
@@ -41,10 +41,10 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
   const { label, path, deleteMessage } = POST_TYPES[postType];
   const [isOpen, setIsOpen] = useState(false);
   const isOwnPost = useMember()?.id === authorId;
-  const report = useReportAction();
+  const confirmReport = useReportAction();
   const blockMutation = useBlockMember();
   const deleteMutation = useApiMutation(
-    (postId: string) => memberClient.delete(`${path}/${postId}`),
+    (postId: string) => deleteIfPresent(`${path}/${postId}`),
     [DISCUSSIONS_KEY],
   );
 
@@ -66,7 +66,7 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
     requestConfirmation({
       title: `Block ${post.authorName}?`,
       message:
-        'You will not see their threads or replies, and they are not told. You can undo this from Discussions, under Blocked members.',
+        'You will not see their threads, replies or photos, and they are not told. You can undo this from Discussions, under Blocked members.',
       confirmLabel: 'Block',
       onConfirm: () => blockMutation.run(authorId, () => finishRemoval('Member blocked')),
     });
@@ -116,7 +116,7 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
                 icon="flag-outline"
                 title={`Report ${postType}`}
                 onPress={createMenuHandler(() =>
-                  report({ targetType: postType, targetId: post.id }),
+                  confirmReport({ targetType: postType, targetId: post.id }),
                 )}
               />
               <ListRow

@@ -1,14 +1,14 @@
 import type { ReplyInput } from '@atiya/core/schemas/reply';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppTextInput } from '@/components/AppTextInput';
 import { Button } from '@/components/Button';
 import { fieldStyles } from '@/components/form/FieldFrame';
 import type { Form } from '@/components/form/useForm';
 import { Notice } from '@/components/Notice';
 import { getErrorMessage, isRetryableError } from '@/services/ApiError';
-import { colors, spacing } from '@/theme/tokens';
-import { textStyles } from '@/theme/typography';
+import { spacing } from '@/theme/tokens';
 
 type Props = { form: Form<ReplyInput> };
 
@@ -30,7 +30,7 @@ export function ReplyComposer({ form }: Props): ReactElement {
         />
       )}
       <View style={styles.row}>
-        <TextInput
+        <AppTextInput
           multiline
           aria-label="Your reply"
           placeholder="Write a reply"
@@ -38,10 +38,7 @@ export function ReplyComposer({ form }: Props): ReactElement {
           onChangeText={form.handleChange('body')}
           // A success clears the field, which would discard text typed in the meantime.
           readOnly={form.isSubmitting}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          style={[fieldStyles.box, textStyles.body, styles.input]}
+          style={[fieldStyles.box, styles.input]}
         />
         <Button
           label="Send"
@@ -56,13 +53,6 @@ export function ReplyComposer({ form }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.small },
-  input: {
-    flex: 1,
-    maxHeight: 120,
-    paddingHorizontal: spacing.medium,
-    // A multiline input on iOS ignores `paddingVertical`.
-    paddingTop: spacing.medium,
-    paddingBottom: spacing.medium,
-    color: colors.text,
-  },
+  // A multiline input on iOS ignores `paddingVertical`.
+  input: { maxHeight: 120, paddingTop: spacing.medium, paddingBottom: spacing.medium },
 });

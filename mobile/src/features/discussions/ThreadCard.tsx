@@ -52,6 +52,6 @@ export function ThreadCard({ thread, now }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   text: { gap: spacing.tiny },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  byline: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
+  byline: { flexGrow: 1, flexBasis: 140 },
 });

@@ -1,32 +1,44 @@
-import type { Post } from '@atiya/core/schemas/post';
+import type { Thread } from '@atiya/core/schemas/thread';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import type { FlatList } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { QueryContent } from '@/components/QueryContent';
 import { useNow } from '@/hooks/useNow';
-import { ApiError } from '@/services/ApiError';
+import { isNotFoundError } from '@/services/ApiError';
 
 import { PostCard } from './PostCard';
 import { formatReplyCount, getThreadTitle } from './postText';
-import { useReplies } from './replyQueries';
+import { type ReplyRange, useReplies } from './replyQueries';
 import { useThread } from './threadQueries';
+import type { ReplyListProps } from './useReplyList';
 
-type Props = { threadId: string; composer: ReactNode; listRef: Ref<FlatList<Post>> };
+type Props = ReplyListProps & { composer: ReactNode };
 
-export function ThreadView({ threadId, composer, listRef }: Props): ReactElement {
+function renderEmptyState({ replyCount, hidden }: Thread, { startsAt }: ReplyRange): ReactElement {
+  if (replyCount === 0) {
+    const message = hidden ? undefined : 'Write the first one below.';
+    return <EmptyState icon="chatbubble-outline" title="No replies yet" message={message} />;
+  }
+  return (
+    <AppText variant="secondary">
+      {startsAt ? 'No later replies.' : 'Replies from members you blocked are not shown.'}
+    </AppText>
+  );
+}
+
+export function ThreadView({ range, listRef, onShowEarlier, composer }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const threadQuery = useThread(threadId);
-  const repliesQuery = useReplies(threadId);
+  const threadQuery = useThread(range.threadId);
+  const repliesQuery = useReplies(range);
   const { data: thread, error } = threadQuery;
-  const isRemoved = error instanceof ApiError && error.statusCode === 404;
 
-  if (thread === undefined || isRemoved) {
+  if (thread === undefined || isNotFoundError(error)) {
     return (
       <ScreenLayout eyebrow="Discussions" title="Thread">
         <QueryContent query={threadQuery}>{() => null}</QueryContent>
@@ -56,17 +68,7 @@ export function ThreadView({ threadId, composer, listRef }: Props): ReactElement
           onEdit={() => navigation.navigate('ReplyEditor', { reply })}
         />
       )}
-      emptyState={
-        thread.replyCount > 0 ? (
-          <AppText variant="secondary">Replies from members you blocked are not shown.</AppText>
-        ) : (
-          <EmptyState
-            icon="chatbubble-outline"
-            title="No replies yet"
-            message={thread.hidden ? undefined : 'Write the first one below.'}
-          />
-        )
-      }
+      emptyState={renderEmptyState(thread, range)}
       footer={!thread.hidden && composer}
     >
       <PostCard
@@ -80,6 +82,9 @@ export function ThreadView({ threadId, composer, listRef }: Props): ReactElement
         <AppText variant="sectionTitle" role="heading">
           {formatReplyCount(thread.replyCount)}
         </AppText>
+      )}
+      {range.startsAt !== undefined && (
+        <Button label="Show earlier replies" variant="outlined" onPress={onShowEarlier} />
       )}
     </ListScreenLayout>
   );

@@ -26,15 +26,13 @@ export function useThread(threadId: string): UseQueryResult<Thread> {
 }
 
 /** Updates the thread `threadId`, or creates one without it. */
-export function useSaveThread(threadId: string | undefined): ApiMutation<ThreadInput, Thread> {
+export function useSaveThread(threadId: string | undefined): ApiMutation<ThreadInput> {
   const [newThreadId] = useState(randomUUID);
   return useApiMutation(
-    async (input) => {
-      const response = threadId
-        ? await memberClient.put<Thread>(`/threads/${threadId}`, input)
-        : await memberClient.post<Thread>('/threads', { id: newThreadId, ...input });
-      return response.data;
-    },
+    (input) =>
+      threadId
+        ? memberClient.put(`/threads/${threadId}`, input)
+        : memberClient.post('/threads', { id: newThreadId, ...input }),
     [DISCUSSIONS_KEY],
   );
 }

@@ -1,4 +1,6 @@
+import type { Post } from '@atiya/core/schemas/post';
 import { type ReplyInput, replyInputSchema } from '@atiya/core/schemas/reply';
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -8,21 +10,22 @@ import { showToast } from '@/state/toastStore';
 
 import { useCreateReply } from './replyQueries';
 
-export function useReplyForm(threadId: string, onPosted: () => void): Form<ReplyInput> {
-  const createReply = useCreateReply(threadId);
+export function useReplyForm(threadId: string, onPosted: (reply: Post) => void): Form<ReplyInput> {
+  const navigation = useNavigation();
+  const creation = useCreateReply(threadId);
   // The id changes only after a success, so a retry cannot post the reply twice.
   const [replyId, setReplyId] = useState(randomUUID);
 
   const form: Form<ReplyInput> = useForm({
     initialValues: { body: '' },
     schema: replyInputSchema,
-    onSubmit: (input) => createReply.submit({ id: replyId, ...input }),
-    onSuccess() {
+    onSubmit: (input) => creation.submit({ id: replyId, ...input }),
+    onSuccess(reply) {
       setReplyId(randomUUID());
       form.resetForm();
-      Keyboard.dismiss();
+      if (navigation.isFocused()) Keyboard.dismiss();
       showToast('Reply posted');
-      onPosted();
+      onPosted(reply);
     },
   });
   return form;

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import type { JournalDraft } from '@/state/journalDraftStore';
 
-import { useDraftLockStore } from './draftLockStore';
+import { useIsDraftSending } from './draftLockStore';
 import { JournalCard } from './JournalCard';
 
 type Props = { draft: JournalDraft; onPress: () => void };
 
 export function DraftCard({ draft, onPress }: Props): ReactElement {
-  const isSending = useDraftLockStore(({ sendingIds }) => sendingIds.includes(draft.id));
+  const isSending = useIsDraftSending(draft.id);
   const subject = draft.photo?.origin === 'draft' ? 'Draft and photo' : 'Draft';
 
   return (

@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { DateTile } from '@/components/DateTile';
 import { spacing } from '@/theme/tokens';
 
-import { RowThumbnail } from '../photos/RowThumbnail';
+import { RowThumbnail } from '../images/RowThumbnail';
 import { formatObservationTime, formatSeeing } from './journalText';
 
 type Props = {
@@ -23,18 +23,20 @@ export function JournalCard({ details, thumbnailUrl, onPress, children }: Props)
 
   return (
     <Card onPress={onPress}>
-      <View style={styles.header}>
+      <View style={styles.row}>
         <DateTile time={observedAt} zone="society" />
         <View style={styles.title}>
           <AppText variant="cardTitle">{target}</AppText>
           <AppText variant="secondary">{formatObservationTime(observedAt)}</AppText>
         </View>
-        {thumbnailUrl ? <RowThumbnail path={thumbnailUrl} isPrivate /> : null}
       </View>
       {notes ? <AppText numberOfLines={3}>{notes}</AppText> : null}
-      <View style={styles.badges}>
-        <Badge label={formatSeeing(seeing)} />
-        {locationName ? <Badge label={locationName} /> : null}
+      <View style={styles.row}>
+        <View style={styles.badges}>
+          <Badge label={formatSeeing(seeing)} />
+          {locationName ? <Badge label={locationName} /> : null}
+        </View>
+        {thumbnailUrl ? <RowThumbnail path={thumbnailUrl} isPrivate /> : null}
       </View>
       {children}
     </Card>
@@ -42,7 +44,7 @@ export function JournalCard({ details, thumbnailUrl, onPress, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   title: { flex: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -6,12 +6,10 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
-import { useDevice } from '@/device/DeviceContext';
-import { useApiMutation } from '@/hooks/useApiMutation';
-import { replaceDraft } from '@/state/journalDraftStore';
 
 import { PhotoPickerField } from '../photos/PhotoPickerField';
-import { useDeleteJournalEntry } from './journalQueries';
+import { useIsDraftSending } from './draftLockStore';
+import { useDeleteDraft, useDeleteJournalEntry } from './journalQueries';
 import { SEEING_OPTIONS } from './journalText';
 import { type JournalFormValues, useJournalForm } from './useJournalForm';
 
@@ -22,10 +20,12 @@ export type JournalFormSource = { kind: keyof typeof FORM_TITLES; values: Journa
 type Props = { entryId: string; memberId: string; source: JournalFormSource };
 
 export function JournalForm({ entryId, memberId, source }: Props): ReactElement {
-  const { files } = useDevice();
   const form = useJournalForm(entryId, memberId, source.values);
   const entryDeletion = useDeleteJournalEntry();
-  const draftDeletion = useApiMutation((draftId: string) => replaceDraft(draftId, null, files), []);
+  const draftDeletion = useDeleteDraft();
+  const deletion = source.kind === 'draft' ? draftDeletion : entryDeletion;
+  // Two requests for one entry could reach the server in either order.
+  const isSending = useIsDraftSending(entryId);
   const zoneSuffix = getSocietyZoneSuffix(form.values.observedAt);
 
   return (
@@ -34,6 +34,7 @@ export function JournalForm({ entryId, memberId, source }: Props): ReactElement 
       title={FORM_TITLES[source.kind]}
       form={form}
       submitLabel="Save entry"
+      isSubmitDisabled={deletion.isPending || (isSending && !form.isSubmitting)}
     >
       <TextField
         name="target"
@@ -63,13 +64,8 @@ export function JournalForm({ entryId, memberId, source }: Props): ReactElement 
       />
       <TextField name="notes" label="Notes" placeholder="What you saw, and with what" multiline />
       <PhotoPickerField name="photo" label="Photo (optional)" />
-      {source.kind !== 'new' && (
-        <DeleteButton
-          itemName={source.kind}
-          itemId={entryId}
-          mutation={source.kind === 'draft' ? draftDeletion : entryDeletion}
-          form={form}
-        />
+      {source.kind !== 'new' && !isSending && (
+        <DeleteButton itemName={source.kind} itemId={entryId} mutation={deletion} form={form} />
       )}
     </FormScreenLayout>
   );

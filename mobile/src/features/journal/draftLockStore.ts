@@ -6,7 +6,11 @@ type DraftLocks = { editingIds: string[]; sendingIds: string[] };
  * A draft is not sent in the background while it is edited, nor opened while it is sent: sending
  * removes the draft, and the file that the editor shows.
  */
-export const useDraftLockStore = create<DraftLocks>(() => ({ editingIds: [], sendingIds: [] }));
+const useDraftLockStore = create<DraftLocks>(() => ({ editingIds: [], sendingIds: [] }));
+
+export function useIsDraftSending(draftId: string): boolean {
+  return useDraftLockStore(({ sendingIds }) => sendingIds.includes(draftId));
+}
 
 export function isDraftLocked(draftId: string): boolean {
   return Object.values(useDraftLockStore.getState()).some((ids) => ids.includes(draftId));

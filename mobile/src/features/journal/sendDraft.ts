@@ -9,7 +9,7 @@ import { type JournalDraft, replaceDraft } from '@/state/journalDraftStore';
 import { useSessionStore } from '@/state/sessionStore';
 
 import { lockDraft } from './draftLockStore';
-import { JOURNAL_QUERY_KEY } from './journalQueries';
+import { JOURNAL_QUERY_KEYS } from './journalQueries';
 
 /** A deferred draft is sent again later; a refused one only after the member has saved it again. */
 type DraftOutcome =
@@ -49,7 +49,9 @@ async function sendLockedDraft(draft: JournalDraft, files: FileAdapter): Promise
     return { status: 'refused', error };
   }
   // The list holds the entry before the draft leaves it.
-  await queryClient.invalidateQueries({ queryKey: JOURNAL_QUERY_KEY });
+  await Promise.all(
+    JOURNAL_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
   await replaceDraft(draft.id, null, files);
   return { status: 'saved' };
 }

@@ -1,13 +1,12 @@
 import { type JournalDetails, journalDetailsSchema } from '@atiya/core/schemas/journalEntry';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { type Form, useForm } from '@/components/form/useForm';
 import type { FileAdapter } from '@/device/DeviceAdapters';
 import { useDevice } from '@/device/DeviceContext';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { UserFacingError } from '@/services/ApiError';
 import { type DraftPhoto, replaceDraft } from '@/state/journalDraftStore';
-import { showToast } from '@/state/toastStore';
 
 import type { PhotoFieldValue } from '../photos/PhotoPickerField';
 import { lockDraft } from './draftLockStore';
@@ -36,7 +35,7 @@ export function useJournalForm(
   memberId: string,
   initialValues: JournalFormValues,
 ): Form<JournalFormValues> {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { files } = useDevice();
 
   useEffect(() => lockDraft(entryId, 'editingIds'), [entryId]);
@@ -54,12 +53,11 @@ export function useJournalForm(
       return outcome;
     },
     onSuccess(outcome) {
-      showToast(
+      closeScreen(
         outcome.status === 'saved'
           ? 'Saved to your journal'
           : `${outcome.reason}. Kept as a draft on this phone.`,
       );
-      if (navigation.isFocused()) navigation.goBack();
     },
   });
 }

@@ -20,7 +20,7 @@ export function GallerySection(): ReactElement {
       {query.data?.length ? (
         <View style={gridStyles.row}>
           {query.data.slice(0, GRID_COLUMN_COUNT).map((photo) => (
-            <PhotoTile key={photo.id} photo={photo} />
+            <PhotoTile key={photo.id} photo={photo} scope="gallery" />
           ))}
         </View>
       ) : (

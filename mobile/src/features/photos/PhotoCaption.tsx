@@ -14,7 +14,7 @@ import { PhotoReviewButtons } from './PhotoReviewButtons';
 
 type Props = { photo: Photo };
 
-const MAX_HEIGHT_FRACTION = 0.4;
+const MAX_HEIGHT_FRACTION = 0.35;
 
 export function PhotoCaption({ photo }: Props): ReactElement {
   const member = useMember();
@@ -22,19 +22,21 @@ export function PhotoCaption({ photo }: Props): ReactElement {
   const restriction = getPhotoRestriction(photo);
 
   return (
-    <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content} bounces={false}>
-      <View>
-        <AppText variant="sectionTitle" role="heading">
-          {photo.title}
-        </AppText>
-        <AppText variant="secondary">{`Shared by ${photo.memberName}`}</AppText>
-      </View>
-      {restriction && photo.memberId === member?.id && (
-        <Notice tone={restriction.tone} message={restriction.explanation} />
-      )}
-      <PhotoFacts photo={photo} />
+    <>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content} bounces={false}>
+        <View>
+          <AppText variant="sectionTitle" role="heading">
+            {photo.title}
+          </AppText>
+          <AppText variant="secondary">{`Shared by ${photo.memberName}`}</AppText>
+        </View>
+        {restriction && photo.memberId === member?.id && (
+          <Notice tone={restriction.tone} message={restriction.explanation} />
+        )}
+        <PhotoFacts photo={photo} />
+      </ScrollView>
       {isAdmin(member) && <PhotoReviewButtons photo={photo} />}
-    </ScrollView>
+    </>
   );
 }
 

@@ -17,7 +17,7 @@ export function PhotoDetailsFields(): ReactElement {
       <TextField
         name="equipment"
         label="Equipment (optional)"
-        placeholder="Camera, lens or telescope"
+        placeholder="Camera or telescope"
         returnKeyType="done"
       />
       <DateField name="capturedAt" label="Capture date (optional)" isOptional />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { useForm } from '@/components/form/useForm';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { PhotoDetailsFields } from './PhotoDetailsFields';
 import { useDeletePhoto, useUpdatePhoto } from './photoQueries';
@@ -15,15 +15,13 @@ type Props = { photo: Photo };
 export function PhotoEditForm({ photo }: Props): ReactElement {
   const { id, title, target, equipment, capturedAt } = photo;
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const deletion = useDeletePhoto();
   const form = useForm({
     initialValues: { title, target: target ?? '', equipment: equipment ?? '', capturedAt },
     schema: photoDetailsSchema,
     onSubmit: useUpdatePhoto(id).submit,
-    onSuccess() {
-      showToast('Saved and sent for approval');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen('Saved and sent for approval'),
   });
 
   function closeEditorAndViewer(): void {

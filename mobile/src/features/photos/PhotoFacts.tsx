@@ -35,6 +35,6 @@ export function PhotoFacts({ photo }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.tiny },
-  fact: { flexDirection: 'row', gap: spacing.small },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   text: { flex: 1 },
 });

@@ -1,11 +1,9 @@
 import type { Photo } from '@atiya/core/schemas/photo';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { ReviewButtons } from '@/components/ReviewButtons';
 import { requestConfirmation } from '@/state/confirmationStore';
 import { showToast } from '@/state/toastStore';
-import { spacing } from '@/theme/tokens';
 
 import { useReviewPhoto } from './photoQueries';
 
@@ -30,31 +28,12 @@ export function PhotoReviewButtons({ photo }: Props): ReactElement {
     });
   }
 
+  const approveAction = { isLoading: approval.isPending, onPress: approvePhoto };
+  const rejectAction = { isLoading: rejection.isPending, onPress: confirmRejection };
   return (
-    <View style={styles.row}>
-      {status !== 'approved' && (
-        <Button
-          label="Approve"
-          variant="outlined"
-          icon="checkmark"
-          isLoading={approval.isPending}
-          onPress={approvePhoto}
-          style={styles.approveButton}
-        />
-      )}
-      {status !== 'rejected' && (
-        <Button
-          label="Reject"
-          variant="destructive"
-          isLoading={rejection.isPending}
-          onPress={confirmRejection}
-        />
-      )}
-    </View>
+    <ReviewButtons
+      approveAction={status === 'approved' ? undefined : approveAction}
+      rejectAction={status === 'rejected' ? undefined : rejectAction}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.small },
-  approveButton: { flex: 1 },
-});

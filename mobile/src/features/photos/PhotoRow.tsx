@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 
 import { getPhotoRestriction } from './photoRestriction';
-import { RowThumbnail } from './RowThumbnail';
+import { RowThumbnail } from '../images/RowThumbnail';
 
 type Props = {
   photo: Photo;

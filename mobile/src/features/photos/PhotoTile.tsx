@@ -1,27 +1,29 @@
 import type { Photo } from '@atiya/core/schemas/photo';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/Badge';
+import { AppText } from '@/components/AppText';
 import { RemoteImage } from '@/components/RemoteImage';
 import { Touchable } from '@/components/Touchable';
-import { colors, radii } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
+import { TONE_COLORS } from '@/theme/tones';
 
 import { getPhotoRestriction } from './photoRestriction';
+import type { GridScope } from './useGridPosition';
 
 export const GRID_COLUMN_COUNT = 3;
 
-type Props = { photo: Photo };
+type Props = { photo: Photo; scope: GridScope };
 
-export function PhotoTile({ photo }: Props): ReactElement {
+export function PhotoTile({ photo, scope }: Props): ReactElement {
   const navigation = useNavigation();
   const restriction = getPhotoRestriction(photo);
 
   return (
     <Touchable
       aria-label={`${photo.title}, ${restriction?.label ?? `shared by ${photo.memberName}`}`}
-      onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
+      onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id, scope })}
       style={gridStyles.tile}
     >
       <RemoteImage
@@ -30,9 +32,15 @@ export function PhotoTile({ photo }: Props): ReactElement {
         style={StyleSheet.absoluteFill}
       />
       {restriction && (
-        <View style={gridStyles.badge}>
-          <Badge label={restriction.label} tone={restriction.tone} />
-        </View>
+        <AppText
+          variant="smallLabel"
+          color={TONE_COLORS[restriction.tone].text}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={gridStyles.status}
+        >
+          {restriction.label}
+        </AppText>
       )}
     </Touchable>
   );
@@ -50,11 +58,10 @@ export const gridStyles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  badge: {
-    position: 'absolute',
-    left: 6,
-    bottom: 6,
-    borderRadius: radii.tile,
-    backgroundColor: colors.background,
+  status: {
+    marginTop: 'auto',
+    paddingVertical: spacing.tiny,
+    textAlign: 'center',
+    backgroundColor: colors.scrim,
   },
 });

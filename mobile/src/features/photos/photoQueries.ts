@@ -10,7 +10,8 @@ import { useMember } from '@/state/sessionStore';
 
 import { CHALLENGE_QUERY_KEYS } from '../challenges/challengeQueries';
 import { applyListFallback } from '../community/applyListFallback';
-import { deleteIfPresent } from './deleteIfPresent';
+import { deleteIfPresent } from '../community/deleteIfPresent';
+import { type FilteredQuery, useBlockFilter } from '../discussions/useBlockFilter';
 
 /** A challenge entry embeds its photo. */
 export const PHOTO_QUERY_KEYS: QueryKey[] = [
@@ -19,13 +20,14 @@ export const PHOTO_QUERY_KEYS: QueryKey[] = [
   ...CHALLENGE_QUERY_KEYS,
 ];
 
-export function useGalleryPhotos(): UseInfiniteQueryResult<Photo[]> {
-  return usePagedApiQuery({
+export function useGalleryPhotos(): FilteredQuery<Photo> {
+  const query = usePagedApiQuery<Photo>({
     queryKey: ['public', 'photos', 'gallery'],
     url: '/photos',
     params: { status: 'approved' },
     isPersisted: true,
   });
+  return useBlockFilter(query, (photo) => photo.memberId);
 }
 
 export function useOwnPhotos(): UseInfiniteQueryResult<Photo[]> {
@@ -44,12 +46,14 @@ export function usePendingPhotos(): UseInfiniteQueryResult<Photo[]> {
 }
 
 export function usePhoto(photoId: string): QueryState<Photo> {
-  const galleryPhoto = useGalleryPhotos().data?.find(({ id }) => id === photoId);
+  const { data: galleryPhotos = [] } = useGalleryPhotos();
+  const { data: ownPhotos = [] } = useOwnPhotos();
+  const listedPhoto = [...ownPhotos, ...galleryPhotos].find(({ id }) => id === photoId);
   const query = useApiQuery<Photo>({
     queryKey: [isVerifiedMember(useMember()) ? 'member' : 'public', 'photos', photoId],
     url: `/photos/${photoId}`,
   });
-  return applyListFallback(query, galleryPhoto);
+  return applyListFallback(query, listedPhoto);
 }
 
 export function useUpdatePhoto(photoId: string): ApiMutation<PhotoDetails> {

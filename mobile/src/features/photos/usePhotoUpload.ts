@@ -8,7 +8,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { createOfflineError, isRetryableError, UserFacingError } from '@/services/ApiError';
 import { uploadImage } from '@/services/uploadImage';
 
-import { deleteIfPresent } from './deleteIfPresent';
+import { deleteIfPresent } from '../community/deleteIfPresent';
 import { PHOTO_QUERY_KEYS } from './photoQueries';
 
 /** `image` is the URI of the picked file. */

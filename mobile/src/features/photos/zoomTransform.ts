@@ -1,4 +1,4 @@
-export type Size = { width: number; height: number };
+type Size = { width: number; height: number };
 
 type Point = { x: number; y: number };
 
@@ -6,6 +6,8 @@ type Point = { x: number; y: number };
 export type ZoomTransform = Point & { scale: number };
 
 export type ZoomLayout = { viewport: Size; imageAspectRatio: number };
+
+export const FITTED_TRANSFORM: ZoomTransform = { x: 0, y: 0, scale: 1 };
 
 const MAX_SCALE = 6;
 

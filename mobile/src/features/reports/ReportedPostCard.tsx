@@ -45,10 +45,10 @@ export function ReportedPostCard({ post }: Props): ReactElement {
 
   return (
     <Card>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.header]}>
         <AppText
           variant="secondary"
-          style={styles.flexible}
+          style={styles.byline}
         >{`${typeName} by ${post.authorName}`}</AppText>
         <Badge
           label={`${formatCount(post.openReportCount, 'report')}${hidden ? ' · hidden' : ''}`}
@@ -78,7 +78,7 @@ export function ReportedPostCard({ post }: Props): ReactElement {
         <Button
           label={hidden ? 'Restore' : 'Keep'}
           variant="outlined"
-          style={styles.flexible}
+          style={styles.restoreButton}
           isDisabled={mutation.isPending}
           onPress={() => reviewPost('restore', `${typeName} ${hidden ? 'restored' : 'kept'}`)}
         />
@@ -96,6 +96,8 @@ export function ReportedPostCard({ post }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   link: { alignItems: 'flex-start', marginVertical: -spacing.small },
-  flexible: { flex: 1 },
+  header: { flexWrap: 'wrap' },
+  byline: { flexGrow: 1, flexBasis: 160 },
+  restoreButton: { flex: 1 },
   photo: { aspectRatio: 4 / 3, borderRadius: radii.tile },
 });

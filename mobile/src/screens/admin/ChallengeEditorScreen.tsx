@@ -9,13 +9,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { DeleteButton } from '@/components/form/DeleteButton';
-import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
-import { useAdminEditor } from '@/components/form/useAdminEditor';
 import { MonthField } from '@/features/challenges/MonthField';
+import { PublishingEditorLayout } from '@/features/content/editor/PublishingEditorLayout';
+import { usePublishingEditor } from '@/features/content/editor/usePublishingEditor';
 import { ImageUploadField } from '@/features/images/ImageUploadField';
-import { useImageUpload } from '@/features/images/useImageUpload';
 
 type Props = StaticScreenProps<{ challenge: Challenge } | undefined>;
 
@@ -27,8 +25,7 @@ function createEmptyChallenge(): ChallengeInput {
 
 export function ChallengeEditorScreen({ route }: Props): ReactElement {
   const challenge = route.params?.challenge;
-  const upload = useImageUpload();
-  const { form, deleteMutation } = useAdminEditor({
+  const editor = usePublishingEditor({
     resource: 'challenges',
     itemName: 'challenge',
     savedItemId: challenge?.id,
@@ -37,12 +34,9 @@ export function ChallengeEditorScreen({ route }: Props): ReactElement {
   });
 
   return (
-    <FormScreenLayout
-      eyebrow="Admin"
-      title={challenge ? 'Edit challenge' : 'New challenge'}
-      form={form}
-      submitLabel="Save challenge"
-      isSubmitDisabled={upload.isPending}
+    <PublishingEditorLayout
+      editor={editor}
+      deleteMessage="Its entries are removed. Members keep their photos and journal entries."
     >
       <TextField
         name="goal"
@@ -54,19 +48,10 @@ export function ChallengeEditorScreen({ route }: Props): ReactElement {
       <MonthField />
       <DateTimeField name="deadline" label="Deadline" zone="society" hint="In IST" />
       <ImageUploadField
-        upload={upload}
+        upload={editor.upload}
         isOptional
         captionFields={[{ name: 'imageCredit', label: 'Image credit' }]}
       />
-      {challenge && (
-        <DeleteButton
-          itemName="challenge"
-          itemId={challenge.id}
-          mutation={deleteMutation}
-          form={form}
-          message="Its entries are removed. Members keep their photos and journal entries."
-        />
-      )}
-    </FormScreenLayout>
+    </PublishingEditorLayout>
   );
 }

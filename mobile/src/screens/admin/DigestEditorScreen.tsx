@@ -8,13 +8,12 @@ import { TextField } from '@/components/form/TextField';
 import { PublishingEditorLayout } from '@/features/content/editor/PublishingEditorLayout';
 import { usePublishingEditor } from '@/features/content/editor/usePublishingEditor';
 import { ImageUploadField } from '@/features/images/ImageUploadField';
-import { useNow } from '@/hooks/useNow';
 
 type Props = StaticScreenProps<{ digest?: Digest }>;
 
 export function DigestEditorScreen({ route }: Props): ReactElement {
   const { digest } = route.params;
-  const today = getCalendarDate(useNow(), 'society');
+  const today = getCalendarDate(new Date(), 'society');
   const editor = usePublishingEditor({
     resource: 'digests',
     itemName: 'digest',

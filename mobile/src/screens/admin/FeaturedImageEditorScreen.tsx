@@ -8,7 +8,6 @@ import { TextField } from '@/components/form/TextField';
 import { PublishingEditorLayout } from '@/features/content/editor/PublishingEditorLayout';
 import { usePublishingEditor } from '@/features/content/editor/usePublishingEditor';
 import { ImageUploadField } from '@/features/images/ImageUploadField';
-import { useNow } from '@/hooks/useNow';
 
 const EMPTY_VALUES = { imageId: null, title: '', credit: '', sourceId: '' };
 
@@ -16,12 +15,12 @@ type Props = StaticScreenProps<{ image?: FeaturedImage }>;
 
 export function FeaturedImageEditorScreen({ route }: Props): ReactElement {
   const { image } = route.params;
-  const now = useNow();
+  const today = getCalendarDate(new Date(), 'society');
   const editor = usePublishingEditor({
     resource: 'featured-images',
     itemName: 'featured image',
     savedItemId: image?.id,
-    initialValues: image ?? { ...EMPTY_VALUES, date: getCalendarDate(now, 'society') },
+    initialValues: image ?? { ...EMPTY_VALUES, date: today },
     schema: featuredImageInputSchema,
   });
 

@@ -18,7 +18,7 @@ export function BlockedMembersScreen(): ReactElement {
       <ListScreenLayout
         eyebrow="Discussions"
         title="Blocked members"
-        subtitle="You do not see their threads or replies."
+        subtitle="You do not see their threads, replies or photos."
         isGrouped
         query={query}
         items={query.data}

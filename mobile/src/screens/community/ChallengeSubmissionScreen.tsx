@@ -13,8 +13,8 @@ import {
 } from '@/features/challenges/SubmissionOptionRow';
 import { useJournalEntries } from '@/features/journal/journalQueries';
 import { useOwnPhotos } from '@/features/photos/photoQueries';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { requestConfirmation } from '@/state/confirmationStore';
-import { showToast } from '@/state/toastStore';
 
 type Props = StaticScreenProps<{ challengeId: string }>;
 
@@ -43,15 +43,11 @@ const SOURCE_OPTIONS = SOURCES.map((source) => ({ value: source, label: source.l
 
 export function ChallengeSubmissionScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [source, setSource] = useState<(typeof SOURCES)[number]>(SOURCES[0]);
   const queries = { photoId: useOwnPhotos(), journalEntryId: useJournalEntries() };
   const query = queries[source.idField];
   const submission = useSubmitEntry(route.params.challengeId);
-
-  function leaveScreen(): void {
-    showToast('Your entry was submitted');
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   function confirmSubmission({ id }: SubmissionOption): void {
     requestConfirmation({
@@ -59,7 +55,8 @@ export function ChallengeSubmissionScreen({ route }: Props): ReactElement {
       message: source.audienceMessage,
       confirmLabel: 'Submit',
       isDestructive: false,
-      onConfirm: () => submission.run({ [source.idField]: id }, leaveScreen),
+      onConfirm: () =>
+        submission.run({ [source.idField]: id }, () => closeScreen('Your entry was submitted')),
     });
   }
 

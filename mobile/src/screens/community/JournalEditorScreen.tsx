@@ -1,3 +1,4 @@
+import { isVerifiedMember } from '@atiya/core/rules/access';
 import type { JournalEntry } from '@atiya/core/schemas/journalEntry';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -10,9 +11,9 @@ import { VerifiedMemberGuard } from '@/features/account/VerifiedMemberGuard';
 import { JournalForm, type JournalFormSource } from '@/features/journal/JournalForm';
 import { useJournalEntries } from '@/features/journal/journalQueries';
 import { useOwnDrafts } from '@/features/journal/useOwnDrafts';
-import { useFormOwnerId } from '@/features/photos/useFormOwnerId';
 import { useFirstDefined } from '@/hooks/useFirstDefined';
 import type { JournalDraft } from '@/state/journalDraftStore';
+import { useMember } from '@/state/sessionStore';
 
 type Prefill = { target: string; observedAt: string; locationName?: string };
 
@@ -47,8 +48,9 @@ export function JournalEditorScreen({ route }: Props): ReactElement {
   const [newEntryId] = useState(randomUUID);
   const query = useJournalEntries();
   const drafts = useOwnDrafts();
+  const member = useMember();
   // A 401 clears the member and their queries, and must not unmount the form.
-  const memberId = useFormOwnerId();
+  const memberId = useFirstDefined(isVerifiedMember(member) ? member?.id : undefined);
   const source = useFirstDefined(
     entryId === undefined ? createNewSource(prefill) : findSource(entryId, drafts, query.data),
   );

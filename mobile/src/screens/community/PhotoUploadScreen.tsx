@@ -1,6 +1,5 @@
 import { MAX_IMAGE_MEGABYTES } from '@atiya/core/rules/imageLimits';
 import { photoDetailsSchema } from '@atiya/core/schemas/photo';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
@@ -11,7 +10,7 @@ import { PhotoDetailsFields } from '@/features/photos/PhotoDetailsFields';
 import { PhotoPickerField, type PickedPhoto } from '@/features/photos/PhotoPickerField';
 import { UploadProgress } from '@/features/photos/UploadProgress';
 import { usePhotoUpload } from '@/features/photos/usePhotoUpload';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 const formSchema = photoDetailsSchema.extend({ image: z.string('Choose a photo to share') });
 
@@ -24,7 +23,7 @@ const INITIAL_VALUES = {
 };
 
 export function PhotoUploadScreen(): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const upload = usePhotoUpload();
   // The form's state is held outside the guard, so that it survives a 401.
   const form = useForm({
@@ -32,10 +31,7 @@ export function PhotoUploadScreen(): ReactElement {
     schema: formSchema,
     toInput: (values) => ({ ...values, image: values.image?.uri }),
     onSubmit: upload.submit,
-    onSuccess() {
-      showToast('Uploaded. It appears in the gallery once an admin approves it.');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen('Uploaded. It appears in the gallery once an admin approves it.'),
   });
 
   return (

@@ -1,26 +1,35 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { QueryContent } from '@/components/QueryContent';
+import { PagingButtons } from '@/features/photos/PagingButtons';
 import { PhotoCaption } from '@/features/photos/PhotoCaption';
+import { PhotoPager } from '@/features/photos/PhotoPager';
 import { usePhoto } from '@/features/photos/photoQueries';
-import { ZoomablePhoto } from '@/features/photos/ZoomablePhoto';
+import { type GridScope, useGridPosition } from '@/features/photos/useGridPosition';
 import { useReportAction } from '@/features/reports/useReportAction';
 import { useMember } from '@/state/sessionStore';
 import { colors } from '@/theme/tokens';
 
-type Props = StaticScreenProps<{ photoId: string }>;
+/** With `scope`, the viewer moves through that grid's photos. */
+type Props = StaticScreenProps<{ photoId: string; scope?: GridScope }>;
 
 export function PhotoViewerScreen({ route }: Props): ReactElement {
-  const { photoId } = route.params;
+  const { photoId, scope } = route.params;
   const navigation = useNavigation();
   const member = useMember();
-  const reportTarget = useReportAction();
+  const confirmReport = useReportAction();
   const query = usePhoto(photoId);
   const photo = query.data;
+  const gridPosition = useGridPosition(photoId, scope);
+
+  function showPhotoAt(index: number): void {
+    const targetPhoto = gridPosition?.photos[index];
+    if (targetPhoto) navigation.dispatch(CommonActions.setParams({ photoId: targetPhoto.id }));
+  }
 
   const headerAction =
     photo && photo.memberId === member?.id ? (
@@ -33,7 +42,7 @@ export function PhotoViewerScreen({ route }: Props): ReactElement {
       <IconButton
         icon="flag-outline"
         label="Report photo"
-        onPress={() => reportTarget({ targetType: 'photo', targetId: photoId })}
+        onPress={() => confirmReport({ targetType: 'photo', targetId: photoId })}
       />
     );
 
@@ -41,15 +50,30 @@ export function PhotoViewerScreen({ route }: Props): ReactElement {
     <ScreenFrame
       isBehindHeader
       headerAction={photo && headerAction}
-      footer={photo && <PhotoCaption photo={photo} />}
+      footer={photo && <PhotoCaption key={photoId} photo={photo} />}
     >
       <View style={styles.content}>
         <QueryContent
           query={query}
           skeleton={<ActivityIndicator aria-label="Loading" color={colors.accent} />}
         >
-          {(loadedPhoto) => <ZoomablePhoto photo={loadedPhoto} />}
+          {(loadedPhoto) => (
+            <PhotoPager
+              // A photo that leaves the grid changes index, which must not scroll it.
+              key={gridPosition ? 'grid' : 'single'}
+              photo={loadedPhoto}
+              {...(gridPosition ?? { photos: [loadedPhoto], index: 0 })}
+              onIndexChange={showPhotoAt}
+            />
+          )}
         </QueryContent>
+        {gridPosition && (
+          <PagingButtons
+            index={gridPosition.index}
+            photoCount={gridPosition.photos.length}
+            onIndexChange={showPhotoAt}
+          />
+        )}
       </View>
     </ScreenFrame>
   );

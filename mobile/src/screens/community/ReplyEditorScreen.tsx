@@ -1,27 +1,24 @@
 import type { Post } from '@atiya/core/schemas/post';
 import { replyInputSchema } from '@atiya/core/schemas/reply';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
 import { useUpdateReply } from '@/features/discussions/replyQueries';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 type Props = StaticScreenProps<{ reply: Post }>;
 
 export function ReplyEditorScreen({ route }: Props): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id, body } = route.params.reply;
   const form = useForm({
     initialValues: { body },
     schema: replyInputSchema,
     onSubmit: useUpdateReply(id).submit,
-    onSuccess() {
-      showToast('Reply saved');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen('Reply saved'),
   });
 
   return (

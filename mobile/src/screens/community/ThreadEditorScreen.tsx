@@ -1,26 +1,23 @@
 import { type Thread, threadInputSchema } from '@atiya/core/schemas/thread';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
 import { useSaveThread } from '@/features/discussions/threadQueries';
-import { showToast } from '@/state/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 type Props = StaticScreenProps<{ thread: Thread } | undefined>;
 
 export function ThreadEditorScreen({ route }: Props): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const thread = route.params?.thread;
   const form = useForm({
     initialValues: { title: thread?.title ?? '', body: thread?.body ?? '' },
     schema: threadInputSchema,
     onSubmit: useSaveThread(thread?.id).submit,
-    onSuccess() {
-      showToast(thread ? 'Thread saved' : 'Thread posted');
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onSuccess: () => closeScreen(thread ? 'Thread saved' : 'Thread posted'),
   });
 
   return (

@@ -5,9 +5,17 @@ import { FormScreenLayout } from '@/components/form/FormScreenLayout';
 
 import type { PublishingEditor } from './usePublishingEditor';
 
-type Props<Values> = { editor: PublishingEditor<Values>; children: ReactNode };
+type Props<Values> = {
+  editor: PublishingEditor<Values>;
+  deleteMessage?: string;
+  children: ReactNode;
+};
 
-export function PublishingEditorLayout<Values>({ editor, children }: Props<Values>): ReactElement {
+export function PublishingEditorLayout<Values>({
+  editor,
+  deleteMessage,
+  children,
+}: Props<Values>): ReactElement {
   const { itemName, savedItemId, form, upload, deleteMutation } = editor;
 
   return (
@@ -25,6 +33,7 @@ export function PublishingEditorLayout<Values>({ editor, children }: Props<Value
           itemId={savedItemId}
           mutation={deleteMutation}
           form={form}
+          message={deleteMessage}
         />
       )}
     </FormScreenLayout>

@@ -41,7 +41,7 @@ export function MarkdownText({ tokens, variant = 'body' }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   strong: { fontFamily: fontFamilies.semibold },
-  em: { fontStyle: 'italic' },
+  em: { fontFamily: fontFamilies.italic },
   del: { textDecorationLine: 'line-through' },
   codespan: { backgroundColor: colors.neutralFill },
   link: { textDecorationLine: 'underline' },
