@@ -14,6 +14,7 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
 }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-sensors', () => ({}));
 // On Android, the library looks up its native modules as it loads.
 jest.mock('@react-native-community/datetimepicker', () =>
   require('react-native').Platform.OS === 'android'
