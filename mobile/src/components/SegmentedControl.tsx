@@ -16,15 +16,13 @@ export function SegmentedControl<Value>({
     <View role="radiogroup" style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        // A segment narrower than its only word would break that word.
-        const flexShrink = option.label.includes(' ') ? 1 : 0;
         return (
           <Touchable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { flexShrink }, isSelected && styles.selectedSegment]}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="smallLabel"
@@ -44,6 +42,8 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
+    // With large text, shrinking the segments instead would break their labels inside a word.
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radii.button + 2,
     borderWidth: 1,

@@ -119,5 +119,5 @@ it('scrolls to just above the topmost invalid field', async () => {
 
   await pressButton('Save password');
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 676, animated: false });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 688, animated: false });
 });

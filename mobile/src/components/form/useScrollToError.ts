@@ -35,7 +35,7 @@ export function useScrollToError<Values>(form: Form<Values>): ScrollTargets {
     const content = contentRef.current;
     if (content === null) return;
     const offsets = await Promise.all(invalidFrames.map((view) => measureTopOffset(view, content)));
-    scrollViewRef.current?.scrollTo({ y: Math.min(...offsets) - spacing.large, animated: false });
+    scrollViewRef.current?.scrollTo({ y: Math.min(...offsets) - spacing.medium, animated: false });
   });
 
   useEffect(() => {
