@@ -1,3 +1,5 @@
+import pino from 'pino';
+
 import { systemClock } from './adapters/clock';
 import { createSmtpMailer } from './adapters/mailer';
 import { createFileMediaStorage } from './adapters/mediaStorage';
@@ -10,9 +12,12 @@ import { exitWithError } from './exitWithError';
 import { startJobRunner } from './jobs/jobRunner';
 import { createLogger } from './logger';
 
+/** One write per line would cost each request a system call. pino flushes the buffer on exit. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 250 };
+
 async function startServer(): Promise<void> {
   const config = parseConfig(configSchema, process.env);
-  const logger = createLogger(process.stdout);
+  const logger = createLogger(pino.destination(LOG_BUFFER_OPTIONS));
   const mediaStorage = await createFileMediaStorage(config.MEDIA_DIRECTORY);
   const pool = await connectPool(config.DATABASE_URL, logger);
   await migrateDatabase(pool);

@@ -9,14 +9,19 @@ export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 14_000;
 
+/** Converts `2027-01-14 12:00:00.5+00`, in which PostgreSQL omits the fraction's trailing zeros. */
+function convertToIsoInstant(utcText: string): string {
+  const milliseconds = utcText.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${utcText.slice(0, 10)}T${utcText.slice(11, 19)}.${milliseconds}Z`;
+}
+
 /** Rows hold instants and dates as the ISO 8601 strings that the API returns. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
-  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, convertToIsoInstant);
   return parsers;
 }
 
@@ -25,6 +30,8 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    // The type parsers depend on both settings, whose defaults belong to the cluster.
+    onConnect: (client) => client.query("set timezone = 'UTC'; set datestyle = 'ISO'"),
   });
   function logConnectionError(error: Error): void {
     logger.warn({ err: error }, 'Database connection lost');
