@@ -36,10 +36,11 @@ create index members_page_index on members (joined_at, id);
 create table sessions (
   token_hash text primary key,
   member_id uuid not null references members on delete cascade,
-  created_at timestamptz(3) not null
+  renewed_at timestamptz(3) not null
 );
 
 create index sessions_member_index on sessions (member_id);
+create index sessions_expiry_index on sessions (renewed_at);
 
 -- A transaction-local setting reads as '' once its transaction has ended.
 create function get_current_member_id() returns uuid language sql stable

@@ -15,7 +15,7 @@ create policy queued_mail_insert on queued_mail for insert with check (true);
 create function add_send_mail_job() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform graphile_worker.add_job('sendMail', json_build_object('mailId', new.id));
+  perform graphile_worker.add_job('sendMail', json_build_object('mailId', new.id), job_key => new.id::text);
   return null;
 end $$;
 
@@ -33,4 +33,11 @@ begin
     perform graphile_worker.add_job('deleteImage', json_build_object('storagePath', old_path));
   end if;
   return null;
+end $$;
+
+-- An upload schedules the deletion of its files, and cancels it in the transaction of its row.
+create function cancel_delete_image_job(storage_path text) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform graphile_worker.remove_job(storage_path);
 end $$;

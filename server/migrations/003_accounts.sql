@@ -38,6 +38,8 @@ create table applications (
   membership_no text unique,
   -- Carries a suspension from a deleted unverified account to the next sign-up.
   is_suspended boolean not null default false,
+  -- True only for an approved application. Stored, so that an index can skip these rows.
+  has_account boolean not null default false,
   created_at timestamptz(3) not null default get_request_time(),
   decided_by uuid references members on delete set null,
   decided_at timestamptz(3)
@@ -46,21 +48,42 @@ create table applications (
 -- A rejected applicant may apply again.
 create unique index applications_open_email_index on applications (email) where status <> 'rejected';
 create index applications_email_index on applications (email);
-create index applications_page_index on applications (status, created_at, id);
+create index applications_page_index on applications (status, created_at, id) where not has_account;
 create index applications_decider_index on applications (decided_by);
 
 alter table applications enable row level security;
-grant select, insert, delete, update (status, membership_no, decided_by, decided_at)
+grant select, delete,
+  insert (email, name, status, membership_no, decided_by, decided_at),
+  update (status, membership_no, decided_by, decided_at)
   on applications to atiya_app;
 
 create policy applications_admin on applications using ((select is_admin()));
 create policy applications_apply on applications for insert
   with check (status = 'pending' and membership_no is null and decided_by is null);
 
+-- A guest may read this count and none of the rows.
+create function count_recent_applications() returns bigint
+language sql stable security definer set search_path = public, pg_temp
+return (
+  select count(*) from applications
+  where status = 'pending' and not has_account and created_at > get_request_time() - interval '24 hours'
+);
+
+create function update_application_account() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update applications set has_account = (tg_op = 'INSERT')
+  where email = coalesce(new.email, old.email) and status = 'approved';
+  return null;
+end $$;
+
+create trigger members_update_application after insert or delete on members
+  for each row execute function update_application_account();
+
 -- A sequence, so that a deleted member's number is never given to someone else.
 create sequence membership_no_sequence owned by applications.membership_no;
 
-create function assign_membership_no() returns trigger
+create function complete_approval() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform pg_advisory_xact_lock(hashtext('atiya.membership_no'));
@@ -71,13 +94,14 @@ begin
     from membership_no_sequence where last_value <= new.membership_no::integer;
   end if;
   -- An admin made by the create-admin command has an account before an application.
+  new.has_account := exists (select from members where email = new.email);
   update members set membership_no = new.membership_no
   where email = new.email and membership_no is null;
   return new;
 end $$;
 
-create trigger applications_assign_membership_no before insert or update of status on applications
-  for each row when (new.status = 'approved') execute function assign_membership_no();
+create trigger applications_complete_approval before insert or update of status on applications
+  for each row when (new.status = 'approved') execute function complete_approval();
 
 grant update (status, role) on members to atiya_app;
 create policy members_update on members for update using ((select is_admin()));

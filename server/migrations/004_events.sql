@@ -20,6 +20,7 @@ create table events (
   previous_starts_at timestamptz(3),
   previous_ends_at timestamptz(3),
   previous_venue text,
+  coordinates_moved boolean not null default false,
   -- Counts admins' edits only, so that a registration never makes an open editor stale.
   version integer not null default 1,
   constraint events_time_order check (ends_at > starts_at),
@@ -46,6 +47,8 @@ create table registrations (
 create unique index registrations_active_index on registrations (event_id, member_id)
   where status <> 'cancelled';
 create index registrations_event_index on registrations (event_id, status, sequence_number);
+create index registrations_page_index on registrations (event_id, created_at, id)
+  where status <> 'cancelled';
 create index registrations_member_index on registrations (member_id);
 
 alter table events enable row level security;
@@ -75,7 +78,7 @@ create policy registrations_update on registrations for update using ((select is
 create function list_current_events(request_time timestamptz) returns setof events
 language plpgsql stable set role atiya_app as $$
 begin
-  return query select * from events where published and ends_at >= request_time;
+  return query select * from events where published and ends_at >= request_time order by starts_at, id;
 end $$;
 
 -- Runs with its owner's rights, because a position counts other members' rows.
@@ -138,6 +141,9 @@ declare
   member_ids uuid[] := array(
     select member_id from registrations where event_id = new.id and status <> 'cancelled'
   );
+  -- Each is null without its change, and `concat_ws` skips a null.
+  previous_details text;
+  coordinates_note text;
 begin
   if not old.published or new.ends_at < get_request_time() then
     return new;
@@ -148,15 +154,29 @@ begin
       new, member_ids, 'Cancelled', 'We are sorry: this event is cancelled.',
       'Reason: ' || new.cancellation_reason
     );
-  elsif (new.starts_at, new.ends_at, new.venue) <> (old.starts_at, old.ends_at, old.venue) then
+    return new;
+  end if;
+
+  if (new.starts_at, new.ends_at, new.venue) <> (old.starts_at, old.ends_at, old.venue) then
     new.previous_starts_at := old.starts_at;
     new.previous_ends_at := old.ends_at;
     new.previous_venue := old.venue;
+    previous_details :=
+      E'Before the change:\n' || format_event_details(old.starts_at, old.ends_at, old.venue);
+  end if;
+
+  -- The same rule as `haveCoordinatesMoved`. It is null when coordinates are added or removed.
+  if greatest(abs(new.lat - old.lat), abs(new.lng - old.lng)) >= 0.002 then
+    new.coordinates_moved := true;
+    coordinates_note :=
+      'The meeting point on the map has changed. Check Directions in the Atiya app before you travel.';
+  end if;
+
+  if coalesce(previous_details, coordinates_note) is not null then
     perform queue_event_mail(
       new, member_ids, 'Moved', 'This event has moved. These are the new details.',
-      format(
-        E'Before the change:\n%s\n\n%s',
-        format_event_details(old.starts_at, old.ends_at, old.venue),
+      concat_ws(
+        E'\n\n', coordinates_note, previous_details,
         'You keep your seat or your place on the waiting list. If you can no longer come, please cancel in the Atiya app.'
       )
     );
@@ -165,5 +185,5 @@ begin
 end $$;
 
 create trigger events_announce_change
-  before update of starts_at, ends_at, venue, cancellation_reason on events
+  before update of starts_at, ends_at, venue, lat, lng, cancellation_reason on events
   for each row execute function announce_event_change();

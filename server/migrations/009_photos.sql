@@ -58,10 +58,3 @@ create trigger photos_check_update before update on photos
 
 create trigger photos_delete_image after delete on photos
   for each row execute function add_delete_image_job('storage_path');
-
--- An upload schedules the deletion of its files, and cancels it in the transaction of its row.
-create function cancel_delete_image_job(storage_path text) returns void
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform graphile_worker.remove_job(storage_path);
-end $$;

@@ -38,6 +38,8 @@ export const eventSchema = z.object({
   previousStartsAt: z.string().nullable(),
   previousEndsAt: z.string().nullable(),
   previousVenue: z.string().nullable(),
+  /** True once a change of `lat` and `lng` has been announced. */
+  coordinatesMoved: z.boolean(),
 });
 
 export type SocietyEvent = z.infer<typeof eventSchema>;

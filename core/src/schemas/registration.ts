@@ -24,7 +24,8 @@ export const attendeeSchema = z.object({
   email: z.string(),
   membershipNo: z.string().nullable(),
   status: activeStatusSchema,
-  waitingPosition: z.number().nullable(),
+  /** Ascends in the order in which members signed up. */
+  sequenceNumber: z.number(),
   createdAt: z.string(),
   checkedInAt: z.string().nullable(),
 });
@@ -32,6 +33,10 @@ export const attendeeSchema = z.object({
 export type Attendee = z.infer<typeof attendeeSchema>;
 
 export const checkInSchema = z.object({ isCheckedIn: z.boolean() });
+
+export const checkInResultSchema = attendeeSchema.pick({ checkedInAt: true });
+
+export type CheckInResult = z.infer<typeof checkInResultSchema>;
 
 /** The CSV travels inside JSON, because HTTP clients strip the byte order mark of a text body. */
 export const attendeeExportSchema = z.object({ fileName: z.string(), text: z.string() });

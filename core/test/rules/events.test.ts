@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getEventGroup } from '../../src/rules/eventGroup';
+import { haveCoordinatesMoved } from '../../src/rules/eventMove';
 import { getRegistrationState } from '../../src/rules/registration';
 import { formatEventDates, formatEventSchedule } from '../../src/time/eventTimes';
 
@@ -45,6 +46,15 @@ it.each([
     );
   },
 );
+
+it.each([
+  [{ lat: 25.12, lng: 94.363 }, true],
+  [{ lat: 25.117, lng: 94.36 }, true],
+  [{ lat: 25.12, lng: 94.361 }, false],
+  [{ lat: null, lng: null }, false],
+])('reports a change from 25.12, 94.36 to %o as a move: %s', (coordinates, expectedResult) => {
+  expect(haveCoordinatesMoved({ lat: 25.12, lng: 94.36 }, coordinates)).toBe(expectedResult);
+});
 
 describe('event times', () => {
   const eveningEvent = { ...EVENT, endsAt: '2027-02-06T23:30:00+05:30' };

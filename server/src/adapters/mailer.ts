@@ -11,8 +11,11 @@ type SmtpOptions = {
   replyAddress: string;
 };
 
+/** The defaults let one unresponsive connection hold a job for 10 minutes. */
+const SMTP_TIMEOUTS_MS = { connectionTimeout: 30_000, socketTimeout: 60_000 };
+
 export function createSmtpMailer({ smtpUrl, sender, replyAddress }: SmtpOptions): Mailer {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({ url: smtpUrl, ...SMTP_TIMEOUTS_MS });
   return {
     async sendMail({ recipient, subject, body }) {
       await transport.sendMail({

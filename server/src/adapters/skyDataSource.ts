@@ -18,10 +18,14 @@ export type SkyDataSource = {
 export function createDatabaseSkyDataSource(database: Database): SkyDataSource {
   return {
     getConditions: (coordinates, now) =>
-      runRestrictedTransaction(database, { memberId: null, now }, (transaction) =>
+      runRestrictedTransaction(database, { memberId: null, now, isReadOnly: true }, (transaction) =>
         listNearestConditions(transaction, coordinates, now),
       ),
     getOrbitElements: (now) =>
-      runRestrictedTransaction(database, { memberId: null, now }, findOrbitElements),
+      runRestrictedTransaction(
+        database,
+        { memberId: null, now, isReadOnly: true },
+        findOrbitElements,
+      ),
   };
 }

@@ -16,6 +16,7 @@ import type { MediaStorage } from '../adapters/mediaStorage';
 import { createDatabase } from '../database/connection';
 import { deleteImage } from '../media/imageFiles';
 import { sendQueuedMail } from './mailQueue';
+import { runMaintenance } from './maintenance';
 
 type JobDependencies = {
   pool: pg.Pool;
@@ -48,10 +49,12 @@ function createRunnerOptions({
   return {
     pgPool: pool,
     noHandleSignals: true,
-    crontab: '\n',
+    // Once a minute across all processes, ahead of any backlog of mail.
+    crontab: '* * * * * runMaintenance ?priority=-1',
     // The library's messages quote connection errors; failures are logged by this module instead.
     logger: new WorkerLogger(() => () => undefined),
     taskList: {
+      runMaintenance: () => runMaintenance(database, logger, new Date()).catch(redactError),
       sendMail: (payload) =>
         sendQueuedMail(database, mailer, sendMailPayloadSchema.parse(payload).mailId).catch(
           redactError,

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { runRestrictedTransaction } from '../database/restrictedTransaction';
 import { HttpError } from '../http/HttpError';
-import { findMemberByToken } from '../modules/auth/sessions';
+import { authenticateSession } from '../modules/auth/sessions';
 
 /** `signedIn` is any session; `verified` and `admin` also apply the access test. */
 export type AccessLevel = 'public' | 'signedIn' | 'verified' | 'admin';
@@ -45,7 +45,11 @@ function assertAccess(member: Member | null, accessLevel: AccessLevel): void {
 export function registerAuthentication(server: FastifyInstance): void {
   server.decorateRequest('member', null);
   server.decorateRequest('runTransaction', function (callback) {
-    const context = { memberId: this.member?.id ?? null, now: server.clock.getNow() };
+    const context = {
+      memberId: this.member?.id ?? null,
+      now: server.clock.getNow(),
+      isReadOnly: this.method === 'GET',
+    };
     return runRestrictedTransaction(server.privilegedDatabase, context, callback);
   });
 
@@ -53,7 +57,11 @@ export function registerAuthentication(server: FastifyInstance): void {
     if (request.is404) return;
     const token = getBearerToken(request);
     if (token !== undefined) {
-      request.member = await findMemberByToken(server.privilegedDatabase, token);
+      request.member = await authenticateSession(
+        server.privilegedDatabase,
+        token,
+        server.clock.getNow(),
+      );
       if (request.member === null) throw createUnauthenticatedError();
     }
     // A route that declares no level is closed to everyone but admins.

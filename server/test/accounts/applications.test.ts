@@ -4,7 +4,8 @@ import { insertApplication } from '../support/accounts';
 import { insertAdmin } from '../support/insertMember';
 import { EMAIL, setUpAccountBackend } from './setUpAccountBackend';
 
-const { database, listRows, runJobs, sendRequest, signUpApplicant } = await setUpAccountBackend();
+const { advanceClock, database, listRows, runJobs, sendRequest, server, signUpApplicant } =
+  await setUpAccountBackend();
 
 let admin;
 beforeEach(async () => {
@@ -50,6 +51,38 @@ it.each(['pending', 'approved'])(
     expect(await listRows('applications')).toEqual([application]);
   },
 );
+
+it.each([
+  ['192.0.2.1', '192.0.2.1', 429],
+  ['192.0.2.2', '192.0.2.3', 204],
+])(
+  'after 600 applications from %s, answers %s with %i',
+  async (firstIp, nextIp, expectedStatus) => {
+    const request = { method: 'POST', url: '/applications', body: { name: 'Name', email: EMAIL } };
+    await Promise.all(
+      Array.from({ length: 600 }, () => server.inject({ ...request, remoteAddress: firstIp })),
+    );
+
+    const response = await server.inject({ ...request, remoteAddress: nextIp });
+
+    expect(response.statusCode).toBe(expectedStatus);
+  },
+);
+
+it.each([
+  [23, 429],
+  [25, 204],
+])('%i hours after 2000 pending applications, answers with %i', async (hours, expectedStatus) => {
+  const rows = Array.from({ length: 2000 }, (_, index) => ({
+    name: 'Name',
+    email: `${index}@example.org`,
+  }));
+  await database.insertInto('applications').values(rows).execute();
+
+  advanceClock(hours * 3600);
+
+  expect((await postApplication()).statusCode).toBe(expectedStatus);
+});
 
 it('lets a rejected applicant apply again', async () => {
   await insertApplication(database, { email: EMAIL, status: 'rejected' });
@@ -117,6 +150,20 @@ it('neither lists nor deletes the approved application behind an account', async
 
   expect((await getPage('status=approved')).items).toEqual([]);
   expect((await deleteApplication(application)).statusCode).toBe(404);
+});
+
+it('lists an approved application again when its unverified account is deleted', async () => {
+  await sendRequest('DELETE', '/me', { member: await signUpApplicant() });
+
+  expect((await getPage('status=approved&search=PLICATION')).items).toMatchObject([
+    { email: EMAIL },
+  ]);
+});
+
+it('does not list an application that is approved after its account was made', async () => {
+  await patchApplication(await insertApplication(database, { email: admin.email }), 'approved');
+
+  expect((await getPage('status=approved')).items).toEqual([]);
 });
 
 it('pages through pending applications, oldest first', async () => {

@@ -13,7 +13,7 @@ import {
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
 const backend = await setUpTestBackend();
-const { database, clock, sendRequest, runAsMember } = backend;
+const { database, clock, sendRequest, getJson, listRowsAs, runAsMember } = backend;
 
 let member, challenge, challengeUrl;
 
@@ -28,10 +28,6 @@ function submitEntry(body) {
 async function submitNewPhoto(overrides) {
   const photo = await insertPhoto(database, member, overrides);
   return (await submitEntry({ photoId: photo.id })).json();
-}
-
-async function getJson(url, caller) {
-  return (await sendRequest('GET', url, { member: caller })).json();
 }
 
 beforeEach(async () => {
@@ -171,12 +167,6 @@ describe('a submitted journal entry', () => {
     await submitEntry({ journalEntryId: id });
   });
 
-  function selectSubmittedEntriesAs(caller) {
-    return runAsMember(caller, (transaction) =>
-      transaction.selectFrom('submittedJournalEntries').selectAll().execute(),
-    );
-  }
-
   it('shows to an admin with its photo', async () => {
     const [{ journalEntry }] = (await getJson(`/admin${challengeUrl}/entries`, admin)).items;
 
@@ -190,7 +180,7 @@ describe('a submitted journal entry', () => {
   });
 
   it('reveals neither its location nor the rest of the journal to an admin', async () => {
-    const rows = await selectSubmittedEntriesAs(admin);
+    const rows = await listRowsAs(admin, 'submittedJournalEntries');
 
     expect(rows).toMatchObject([{ target: 'Saturn' }]);
     expect(JSON.stringify(rows)).not.toContain('My rooftop');
@@ -199,7 +189,7 @@ describe('a submitted journal entry', () => {
   it('is hidden from guests and other members', async () => {
     for (const caller of [undefined, await insertMember(database)]) {
       expect((await getJson(`${challengeUrl}/entries`, caller)).items).toEqual([]);
-      expect(await selectSubmittedEntriesAs(caller)).toEqual([]);
+      expect(await listRowsAs(caller, 'submittedJournalEntries')).toEqual([]);
     }
   });
 

@@ -5,7 +5,7 @@ import { insertMember } from '../support/insertMember';
 import { insertReply, insertThread } from '../support/insertPosts';
 import { setUpDiscussions } from './setUpDiscussions';
 
-const { database, members, sendAs, runAsMember } = await setUpDiscussions();
+const { database, members, sendAs, listRowsAs, runAsMember } = await setUpDiscussions();
 
 const INSUFFICIENT_PRIVILEGE = { code: '42501' };
 const posts = {};
@@ -14,10 +14,6 @@ beforeEach(async () => {
   posts.threads = await insertThread(database, members.author);
   posts.replies = await insertReply(database, members.author, posts.threads);
 });
-
-function selectRows(member, table) {
-  return runAsMember(member, (transaction) => transaction.selectFrom(table).selectAll().execute());
-}
 
 it('returns 401 to a guest', async () => {
   expect((await sendAs(null, 'GET', '/threads')).statusCode).toBe(401);
@@ -37,7 +33,7 @@ describe.each([{ emailVerified: false }, { status: 'suspended' }])(
       async (table) => {
         const member = await insertMember(database, overrides);
 
-        expect(await selectRows(member, table)).toEqual([]);
+        expect(await listRowsAs(member, table)).toEqual([]);
       },
     );
 
@@ -72,7 +68,7 @@ describe.each(['threads', 'replies'])('%s', (table) => {
   it('has no rows for other members while the thread is hidden', async () => {
     await database.updateTable('threads').set({ hidden: true }).execute();
 
-    expect(await selectRows(members.reader, table)).toEqual([]);
+    expect(await listRowsAs(members.reader, table)).toEqual([]);
   });
 });
 
@@ -93,7 +89,7 @@ describe('a reported author', () => {
   });
 
   it.each(['reports', 'reportedPosts'])('reads no %s', async (table) => {
-    expect(await selectRows(members.author, table)).toEqual([]);
+    expect(await listRowsAs(members.author, table)).toEqual([]);
   });
 
   it('cannot call review_reported_post', async () => {

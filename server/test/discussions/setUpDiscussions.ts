@@ -22,15 +22,9 @@ export async function setUpDiscussions() {
     return (await sendAs(member, 'GET', url)).json().items;
   }
 
-  /** Follows `nextCursor`, and returns the items of each page. */
-  async function listPages(member, url, cursor) {
-    const page = (await sendAs(member, 'GET', cursor ? `${url}?cursor=${cursor}` : url)).json();
-    return [page.items, ...(page.nextCursor ? await listPages(member, url, page.nextCursor) : [])];
-  }
-
   function deleteMember(member) {
     return backend.database.deleteFrom('members').where('id', '=', member.id).execute();
   }
 
-  return { ...backend, members, sendAs, listItems, listPages, deleteMember };
+  return { ...backend, members, sendAs, listItems, deleteMember };
 }

@@ -7,10 +7,11 @@ import { createEventInput, insertAttendees, insertEvent } from '../support/inser
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
 const backend = await setUpTestBackend();
-const { database, clock, runJobs } = backend;
-const { sendAdminRequest, putEvent, cancelEvent, getEventRow } = createEventRequests(backend);
+const { database, clock, runJobs, sendAdminRequest } = backend;
+const { putEvent, cancelEvent, getEventRow } = createEventRequests(backend);
 
 const PAST_START = '2020-01-01T12:00:00Z';
+const COORDINATES = { lat: 25.12, lng: 94.36 };
 
 async function insertOversubscribedEvent(fields = {}) {
   const event = await insertEvent(database, { capacity: 1, ...fields });
@@ -120,7 +121,21 @@ describe('moving', () => {
     expect(response.json()).toMatchObject([{ venue: 'Ukhrul', previousVenue: 'Society hall' }]);
   });
 
+  it('emails and publishes a move of the coordinates alone', async () => {
+    const { event, emails } = await insertOversubscribedEvent(COORDINATES);
+
+    const response = await putEvent(event, { lng: 94.363 });
+
+    const mails = await runJobs();
+    expect(response.json().coordinatesMoved).toBe(true);
+    expect(mails.map((mail) => mail.recipient).sort()).toEqual(emails);
+    expect(mails[0].body).toContain('The meeting point on the map has changed');
+  });
+
   it.each([
+    ['added coordinates', {}, COORDINATES],
+    ['removed coordinates', COORDINATES, { lat: null, lng: null }],
+    ['coordinates corrected by 100 m', COORDINATES, { lng: 94.361 }],
     ['a new description', {}, { description: 'Bring a torch.' }],
     ['a correction to a past event', { startsAt: PAST_START }, { venue: 'Ukhrul' }],
   ])('sends no mail for %s', async (_, fields, changes) => {

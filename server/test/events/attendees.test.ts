@@ -1,13 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createEventRequests } from '../support/eventRequests';
+import { createEventRequests, getIds } from '../support/eventRequests';
 import { insertEvent, insertRegistration } from '../support/insertEvent';
-import { insertMember } from '../support/insertMember';
+import { insertAdmin, insertMember } from '../support/insertMember';
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
 const backend = await setUpTestBackend();
-const { sendAdminRequest, suspendMember } = createEventRequests(backend);
+const { sendAdminRequest } = backend;
+const { suspendMember } = createEventRequests(backend);
 
 const STARTS_AT = '2027-02-06T12:00:00.000Z';
 let event;
@@ -34,25 +35,40 @@ function putCheckIn(registration, isCheckedIn) {
 }
 
 async function getAttendees() {
-  return (await sendAdminRequest('GET', `/admin/events/${event.id}/attendees`)).json();
+  return (await sendAdminRequest('GET', `/admin/events/${event.id}/attendees`)).json().items;
 }
 
 async function getExport() {
   return (await sendAdminRequest('GET', `/admin/events/${event.id}/attendees/export`)).json();
 }
 
-it('lists registered members by name, then the waiting list in order', async () => {
+it('pages through the attendees who have not cancelled, each once', async () => {
+  const registrations = await Promise.all(Array.from({ length: 31 }, () => insertAttendee({})));
+  await insertAttendee({}, 'cancelled');
+
+  const pages = await backend.listPages(
+    await insertAdmin(backend.database),
+    `/admin/events/${event.id}/attendees`,
+  );
+
+  expect(pages).toHaveLength(2);
+  expect(getIds(pages.flat()).sort()).toEqual(getIds(registrations).sort());
+});
+
+it('exports registered members by name, then the waiting list in order', async () => {
   await insertAttendee({ name: 'Member D' });
   await insertAttendee({ name: 'member C' });
   await insertAttendee({ name: 'Member B' }, 'waiting');
   await insertAttendee({ name: 'Member E' }, 'cancelled');
   await insertAttendee({ name: 'Member A' }, 'waiting');
 
-  expect(await getAttendees()).toMatchObject([
-    { name: 'member C', waitingPosition: null },
-    { name: 'Member D', waitingPosition: null },
-    { name: 'Member B', waitingPosition: 1 },
-    { name: 'Member A', waitingPosition: 2 },
+  const rows = parse((await getExport()).text, { bom: true, columns: true });
+
+  expect(rows.map((row) => [row.Name, row['Waiting position']])).toEqual([
+    ['member C', ''],
+    ['Member D', ''],
+    ['Member B', '1'],
+    ['Member A', '2'],
   ]);
 });
 
@@ -102,7 +118,7 @@ describe('CSV export', () => {
       fileName: 'attendees-2027-02-06.csv',
       text:
         '\uFEFF"Name","Membership number","Email","Status","Waiting position","Signed up (IST)","Checked in (IST)"\r\n' +
-        '"ꯑꯇꯤꯌꯥ","007","a@example.org","Registered",,"15 Jan 2027, 00:30","6 Feb 2027, 17:30"\r\n',
+        '"ꯑꯇꯤꯌꯥ","No. 007","a@example.org","Registered",,"15 Jan 2027, 00:30","6 Feb 2027, 17:30"\r\n',
     });
   });
 

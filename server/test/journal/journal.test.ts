@@ -12,7 +12,7 @@ import {
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
 const backend = await setUpTestBackend();
-const { database, sendRequest, runAsMember } = backend;
+const { database, sendRequest, listRowsAs } = backend;
 const entryId = randomUUID();
 
 let owner;
@@ -32,12 +32,6 @@ async function createEntryWithPhoto() {
   await putEntry();
   await uploadJournalPhoto(backend, owner, entryId);
   return (await listEntries())[0];
-}
-
-function selectEntriesAs(member) {
-  return runAsMember(member, (transaction) =>
-    transaction.selectFrom('journalEntries').select('id').execute(),
-  );
 }
 
 beforeEach(async () => {
@@ -125,7 +119,7 @@ describe.each([
     const member = await insertCaller(database);
 
     expect(await listEntries(member)).toEqual([]);
-    expect(await selectEntriesAs(member)).toEqual([]);
+    expect(await listRowsAs(member, 'journalEntries')).toEqual([]);
     expect((await sendRequest('GET', imageUrl, { member })).statusCode).toBe(404);
   });
 
@@ -149,6 +143,6 @@ it.each([{ emailVerified: false }, { status: 'suspended' }])(
     await insertJournalEntry(database, member);
 
     expect((await sendRequest('GET', '/journal', { member })).statusCode).toBe(403);
-    expect(await selectEntriesAs(member)).toEqual([]);
+    expect(await listRowsAs(member, 'journalEntries')).toEqual([]);
   },
 );

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it } from 'vitest';
 
-import { insertAdmin, insertMember } from '../support/insertMember';
+import { insertMember } from '../support/insertMember';
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
-const { database, clock, sendRequest, runAsMember } = await setUpTestBackend();
+const { database, clock, sendRequest, sendAdminRequest, runAsMember } = await setUpTestBackend();
 
 const SKY_EVENT_INPUT = {
   type: 'occultation',
@@ -15,10 +15,6 @@ const SKY_EVENT_INPUT = {
 };
 const SKY_EVENT_ID = randomUUID();
 const SKY_EVENT_URL = `/admin/sky-events/${SKY_EVENT_ID}`;
-
-async function sendAdminRequest(method, url, body) {
-  return sendRequest(method, url, { member: await insertAdmin(database), body });
-}
 
 async function insertSkyEvents(peakTimes) {
   const rows = peakTimes.map((peakAt) => ({ ...SKY_EVENT_INPUT, peakAt }));

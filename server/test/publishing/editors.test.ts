@@ -10,8 +10,16 @@ import {
   setUpPublishing,
 } from './setUpPublishing';
 
-const { database, clock, sendRequest, sendAdminRequest, runAsMember, putItem, uploadImage } =
-  await setUpPublishing();
+const {
+  database,
+  clock,
+  sendRequest,
+  sendAdminRequest,
+  listRowsAs,
+  runAsMember,
+  putItem,
+  uploadImage,
+} = await setUpPublishing();
 
 async function getDigest() {
   return (await sendRequest('GET', '/digest')).json().digest;
@@ -19,10 +27,6 @@ async function getDigest() {
 
 async function listTitles(url, member?) {
   return (await sendRequest('GET', url, { member })).json().map(({ title }) => title);
-}
-
-function selectRows(member, table) {
-  return runAsMember(member, (transaction) => transaction.selectFrom(table).selectAll().execute());
 }
 
 describe('digest', () => {
@@ -49,7 +53,7 @@ describe('digest', () => {
       clock.setNow(now);
 
       expect((await getDigest())?.date).toBe(expectedDate);
-      expect(await selectRows(null, 'digests')).toHaveLength(expectedRowCount);
+      expect(await listRowsAs(null, 'digests')).toHaveLength(expectedRowCount);
     },
   );
 
@@ -105,7 +109,7 @@ describe('featured images', () => {
     const imageId = await uploadImage();
     await putItem('featured-images', { ...FEATURED_IMAGE_INPUT, imageId, date: '2027-02-01' });
 
-    expect(await selectRows(null, 'featuredImages')).toEqual([]);
+    expect(await listRowsAs(null, 'featuredImages')).toEqual([]);
     expect((await sendAdminRequest('GET', '/admin/featured-images')).json().items).toHaveLength(1);
   });
 });
@@ -134,7 +138,7 @@ describe('articles', () => {
       const member = await insertMember(database, overrides);
 
       expect((await sendRequest('GET', '/content/members-only', { member })).statusCode).toBe(403);
-      expect(await selectRows(member, 'contentItems')).toEqual([]);
+      expect(await listRowsAs(member, 'contentItems')).toEqual([]);
     },
   );
 
@@ -194,6 +198,6 @@ describe.each([
       await transaction.deleteFrom(table).execute();
     });
 
-    expect(await selectRows(null, table)).toMatchObject([{ title: input.title }]);
+    expect(await listRowsAs(null, table)).toMatchObject([{ title: input.title }]);
   });
 });

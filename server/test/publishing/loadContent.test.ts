@@ -5,15 +5,12 @@ import { runCommand } from '../support/runCommand';
 import { setUpPublishing } from './setUpPublishing';
 
 const backend = await setUpPublishing();
+const { getJson } = backend;
 
 const STUB_IMAGE = { full: Buffer.from('full'), thumbnail: Buffer.from('thumbnail') };
 
 function loadWithStubImages() {
   return loadStarterContent({ ...backend, encodeImage: async () => STUB_IMAGE });
-}
-
-async function getJson(url) {
-  return (await backend.sendRequest('GET', url)).json();
 }
 
 it('loads the starter content with the load-content command', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from '../../../dev/fixtures/testLogins';
 import { hashPassword, insertPassword } from '../../src/modules/auth/passwords';
 import { insertMember } from './insertMember';
+import { insertRow } from './insertRow';
 
 /** Like `insertMember`, and the result also has the `password` that signs the member in. */
 export async function insertMemberWithPassword(database, overrides = {}) {
@@ -13,11 +14,11 @@ export async function insertMemberWithPassword(database, overrides = {}) {
 
 /** Inserts a pending application. */
 export function insertApplication(database, overrides = {}) {
-  return database
-    .insertInto('applications')
-    .values({ email: `${randomUUID()}@example.org`, name: 'Test Applicant', ...overrides })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertRow(database, 'applications', {
+    email: `${randomUUID()}@example.org`,
+    name: 'Test Applicant',
+    ...overrides,
+  });
 }
 
 /** Sends the queued mail and returns the code in the latest one to `email`. */

@@ -1,15 +1,9 @@
 import { sql } from 'kysely';
 
-import { insertAdmin } from './insertMember';
-
 /** Returns the requests and reads that the event tests share, bound to `backend`. */
-export function createEventRequests({ database, clock, sendRequest }) {
+export function createEventRequests({ database, clock, sendRequest, sendAdminRequest }) {
   function getEventRow(event) {
     return database.selectFrom('events').selectAll().where('id', '=', event.id).executeTakeFirst();
-  }
-
-  async function sendAdminRequest(method, url, body?) {
-    return sendRequest(method, url, { member: await insertAdmin(database), body });
   }
 
   /** Runs `statement` as the owner of the tables, with triggers reading the test's clock. */
@@ -23,7 +17,6 @@ export function createEventRequests({ database, clock, sendRequest }) {
 
   return {
     getEventRow,
-    sendAdminRequest,
     postRegistration: (event, member) =>
       sendRequest('POST', `/events/${event.id}/registration`, { member }),
     deleteRegistration: (event, member) =>

@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 
 import { insertMember } from './insertMember';
+import { insertRow } from './insertRow';
 
 /** Returns the fields of a published two-hour talk with open registration, a week from now. */
 export function createEventInput(overrides = {}) {
@@ -23,20 +24,12 @@ export function createEventInput(overrides = {}) {
 }
 
 export function insertEvent(database, overrides = {}) {
-  return database
-    .insertInto('events')
-    .values(createEventInput(overrides))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertRow(database, 'events', createEventInput(overrides));
 }
 
 /** `values` needs `eventId` and `memberId`. */
 export function insertRegistration(database, values) {
-  return database
-    .insertInto('registrations')
-    .values({ status: 'registered', ...values })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertRow(database, 'registrations', { status: 'registered', ...values });
 }
 
 /** Inserts `count` members with a registration each, and returns the members in that order. */

@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createSession, MEMBER_COLUMNS } from '../../src/modules/auth/sessions';
 
+/** Later than any time that a test sets, so that the session cannot expire. */
+const SESSION_RENEWAL_TIME = new Date('2200-01-01');
+
 /** Inserts an approved, verified member, and returns the row with a session `token`. */
 export async function insertMember(database, overrides = {}) {
   const member = await database
@@ -15,7 +18,7 @@ export async function insertMember(database, overrides = {}) {
     })
     .returning(MEMBER_COLUMNS)
     .executeTakeFirstOrThrow();
-  return { ...member, token: await createSession(database, member.id, new Date()) };
+  return { ...member, token: await createSession(database, member.id, SESSION_RENEWAL_TIME) };
 }
 
 export function insertAdmin(database, overrides = {}) {

@@ -3,6 +3,8 @@ import { readdir } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
+import { insertRow } from './insertRow';
+
 /** 21:00 in Imphal, during the challenge that `insertChallenge` creates. */
 export const CHALLENGE_TIME = '2027-01-14T15:30:00.000Z';
 
@@ -50,10 +52,6 @@ export async function uploadJournalPhoto(backend, member, entryId) {
 export async function countMediaFiles(backend) {
   await backend.runJobs();
   return (await readdir(backend.mediaDirectory)).length;
-}
-
-export function insertRow(database, table, values) {
-  return database.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow();
 }
 
 /** Inserts an approved photo that has no files. */

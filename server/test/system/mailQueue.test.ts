@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -6,7 +9,8 @@ import { enqueueMail } from '../../src/jobs/mailQueue';
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
 const backend = await setUpTestBackend();
-const { database, mailer, logLines, runAsMember, runJobs } = backend;
+const { clock, database, listRows, mailer, logLines, runAsMember, runJobs, runMaintenance } =
+  backend;
 
 const MAIL = { recipient: 'member@example.org', subject: 'Subject', body: 'Body' };
 
@@ -52,6 +56,38 @@ it('sends a mail after an SMTP outage ends', async () => {
   startTestRunner();
 
   await pollSentMails().toEqual([MAIL]);
+});
+
+it.each([
+  [4, []],
+  [6, [MAIL]],
+])('%i minutes after a process dies while sending, has sent %j', async (minutes, expectedMails) => {
+  await enqueueMail(database, MAIL);
+  await sql`
+    update graphile_worker._private_jobs set locked_at = now(), locked_by = ${randomUUID()}
+  `.execute(database);
+  clock.setNow(addMinutes(new Date(), minutes));
+
+  await runMaintenance();
+
+  expect(await runJobs()).toEqual(expectedMails);
+});
+
+it.each([
+  [24, 1],
+  [25, 0],
+])('after %i failed attempts, stores %i mails', async (attemptCount, expectedCount) => {
+  mailer.isFailing = true;
+  await enqueueMail(database, MAIL);
+  await sql`
+    select graphile_worker.reschedule_jobs(
+      array(select id from graphile_worker.jobs), attempts => ${attemptCount - 1}
+    )`.execute(database);
+  await runJobs();
+
+  await runMaintenance();
+
+  expect(await listRows('queuedMail')).toHaveLength(expectedCount);
 });
 
 it("keeps the recipient's address out of the log and the job's error", async () => {

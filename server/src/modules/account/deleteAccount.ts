@@ -2,6 +2,7 @@ import type { Member } from '@atiya/core/schemas/member';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { excludeRestrictedWrites } from '../../database/restrictedTransaction';
 import { runWithEmailLock } from '../auth/emailLock';
 import { deleteRateLimitEntries } from '../auth/rateLimitEntries';
 import { mapLastAdminError } from '../members/queries';
@@ -11,6 +12,8 @@ export function deleteAccount(database: Database, member: Member, now: Date): Pr
   const { id, email, emailVerified } = member;
 
   return runWithEmailLock(database, email, async (transaction) => {
+    // The cascade locks threads, challenges and reports in an order that no other writer can match.
+    await excludeRestrictedWrites(transaction);
     // The triggers that reassign the member's seats read the request time.
     await sql`select set_config('atiya.request_time', ${now.toISOString()}, true)`.execute(
       transaction,

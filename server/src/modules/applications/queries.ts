@@ -1,3 +1,4 @@
+import { MAX_APPLICATIONS_PER_DAY } from '@atiya/core/rules/accountLimits';
 import {
   type Application,
   type ApplicationDecision,
@@ -13,7 +14,7 @@ import type { Database } from '../../database/connection';
 import { selectPage } from '../../database/pagination';
 import { HttpError } from '../../http/HttpError';
 import { enqueueMail } from '../../jobs/mailQueue';
-import { createPersonFilter } from '../members/queries';
+import { createPersonFilter } from '../members/personFilter';
 import { createDecisionMail } from './decisionMail';
 
 export const APPLICATION_COLUMNS = applicationSchema.keyof().options;
@@ -23,14 +24,22 @@ export const DECISION_AUDIT_VALUES = {
   decidedAt: sql<string>`get_request_time()`,
 };
 
-const HAS_NO_ACCOUNT = sql<boolean>`
-  not exists (select from members where members.email = applications.email)`;
+async function assertWithinApplicationLimit(transaction: Database): Promise<void> {
+  const { applicationCount } = await transaction
+    .selectNoFrom(sql<number>`count_recent_applications()`.as('applicationCount'))
+    .executeTakeFirstOrThrow();
+  if (applicationCount >= MAX_APPLICATIONS_PER_DAY) {
+    const message = `The society takes at most ${MAX_APPLICATIONS_PER_DAY} applications a day. Try again tomorrow.`;
+    throw new HttpError(429, 'DAILY_LIMIT', message);
+  }
+}
 
 /** Does nothing when the address has a pending or approved application. */
 export async function insertApplication(
   transaction: Database,
   input: ApplicationInput,
 ): Promise<void> {
+  await assertWithinApplicationLimit(transaction);
   await transaction
     .insertInto('applications')
     .values(input)
@@ -44,11 +53,10 @@ export function listApplications(
   { status, search, cursor }: ApplicationSearch,
 ): Promise<Page<Application>> {
   const query = transaction
-    .selectFrom('applications')
+    .selectFrom('applicationDirectory')
     .select(APPLICATION_COLUMNS)
     .where('status', '=', status)
-    .where(createPersonFilter(search))
-    .$if(status === 'approved', (builder) => builder.where(HAS_NO_ACCOUNT));
+    .where(createPersonFilter(search));
   return selectPage(query, {
     timeColumn: 'createdAt',
     idColumn: 'id',
@@ -98,7 +106,7 @@ export async function deleteApplication(
   await transaction
     .deleteFrom('applications')
     .where('id', '=', applicationId)
-    .where((builder) => builder('status', '<>', 'approved').or(HAS_NO_ACCOUNT))
+    .where('hasAccount', '=', false)
     .returning('id')
     .executeTakeFirstOrThrow();
 }

@@ -1,3 +1,4 @@
+import { MAX_APPLICATIONS_PER_DAY_PER_IP } from '@atiya/core/rules/accountLimits';
 import {
   applicationDecisionSchema,
   applicationInputSchema,
@@ -11,6 +12,7 @@ import { createPageSchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
+import { createIpLimitHook } from '../../plugins/rateLimit';
 import { importMembers, previewMemberImport } from './memberImport';
 import {
   decideApplication,
@@ -31,6 +33,11 @@ export const applicationRoutes: FastifyPluginAsyncZod = async (server) => {
     {
       config: { access: 'public' },
       schema: { body: applicationInputSchema, response: { 204: z.undefined() } },
+      preHandler: createIpLimitHook(server, {
+        maxRequestCount: MAX_APPLICATIONS_PER_DAY_PER_IP,
+        timeWindow: '1 day',
+        message: `One network can send at most ${MAX_APPLICATIONS_PER_DAY_PER_IP} applications a day. Try another network, or again tomorrow.`,
+      }),
     },
     async (request, reply) => {
       await request.runTransaction((transaction) => insertApplication(transaction, request.body));

@@ -1,3 +1,4 @@
+import { orderAttendees } from '@atiya/core/rules/attendees';
 import type { SocietyEvent } from '@atiya/core/schemas/event';
 import type { Attendee, AttendeeExport } from '@atiya/core/schemas/registration';
 import { formatInstant } from '@atiya/core/time/formatting';
@@ -15,9 +16,10 @@ const HEADER = [
 ];
 
 export function createAttendeeExport(event: SocietyEvent, attendees: Attendee[]): AttendeeExport {
-  const rows = attendees.map((attendee) => [
+  const rows = orderAttendees(attendees).map((attendee) => [
     attendee.name,
-    attendee.membershipNo,
+    // Without the prefix, a spreadsheet reads 007 as 7 and 12-3 as a date, even in quotation marks.
+    attendee.membershipNo && `No. ${attendee.membershipNo}`,
     attendee.email,
     attendee.status === 'registered' ? 'Registered' : 'Waiting',
     attendee.waitingPosition,

@@ -1,49 +1,59 @@
-import type { Attendee } from '@atiya/core/schemas/registration';
-import { sql } from 'kysely';
+import type { Cursor, Page } from '@atiya/core/schemas/page';
+import type { Attendee, CheckInResult } from '@atiya/core/schemas/registration';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { selectPage } from '../../database/pagination';
+import type { Tables } from '../../database/tables';
 
-const waitingPosition = sql<number | null>`
-  case when registrations.status = 'waiting'
-    then row_number() over (partition by registrations.status order by sequence_number)
-  end
-`;
+type AttendeeQuery = SelectQueryBuilder<Tables, 'registrations' | 'members', Attendee>;
 
-/** Returns registered members by name, then the waiting list in its order. */
-export function listAttendees(database: Database, eventId: string): Promise<Attendee[]> {
+function selectAttendees(database: Database, eventId: string): AttendeeQuery {
   return database
     .selectFrom('registrations')
     .innerJoin('members', 'members.id', 'registrations.memberId')
     .select([
       'registrations.id',
       'registrations.status',
-      'registrations.createdAt',
-      'registrations.checkedInAt',
-      'members.name',
-      'members.email',
-      'members.membershipNo',
-      waitingPosition.as('waitingPosition'),
+      'sequenceNumber',
+      'createdAt',
+      'checkedInAt',
     ])
+    .select(['name', 'email', 'membershipNo'])
     .where('eventId', '=', eventId)
     .where('registrations.status', '<>', 'cancelled')
-    .orderBy('waitingPosition', (order) => order.asc().nullsFirst())
-    .orderBy(sql`lower(members.name)`)
-    .orderBy('sequenceNumber')
-    .$narrowType<Pick<Attendee, 'status'>>()
-    .execute();
+    .$narrowType<Pick<Attendee, 'status'>>();
+}
+
+export function listAttendees(
+  database: Database,
+  eventId: string,
+  cursor?: Cursor,
+): Promise<Page<Attendee>> {
+  return selectPage(selectAttendees(database, eventId), {
+    timeColumn: 'createdAt',
+    idColumn: 'registrations.id',
+    direction: 'asc',
+    cursor,
+    getTime: (attendee) => attendee.createdAt,
+  });
+}
+
+export function listAllAttendees(database: Database, eventId: string): Promise<Attendee[]> {
+  return selectAttendees(database, eventId).execute();
 }
 
 /** A repeated check-in keeps the time of the first. */
-export async function setCheckIn(
+export function setCheckIn(
   database: Database,
   registrationId: string,
   isCheckedIn: boolean,
-): Promise<void> {
-  await database
+): Promise<CheckInResult> {
+  return database
     .updateTable('registrations')
     .set({ checkedInAt: isCheckedIn ? sql`coalesce(checked_in_at, get_request_time())` : null })
     .where('id', '=', registrationId)
     .where('status', '=', 'registered')
-    .returning('id')
+    .returning('checkedInAt')
     .executeTakeFirstOrThrow();
 }

@@ -1,11 +1,6 @@
-import { subHours } from 'date-fns/subHours';
-
 import type { Database } from '../../database/connection';
 import { hashToken } from './sessions';
 import type { RateLimitKind } from './tables';
-
-/** The longest window of any limit. */
-const RETENTION_HOURS = 24;
 
 /** Returns the entries made after `since`, newest first. */
 export function listRateLimitEntries(
@@ -24,20 +19,12 @@ export function listRateLimitEntries(
     .execute();
 }
 
-/** Also deletes the expired entries of every address. */
 export async function addRateLimitEntry(
   transaction: Database,
   email: string,
   kind: RateLimitKind,
   now: Date,
 ): Promise<void> {
-  const expiredIds = transaction
-    .selectFrom('rateLimitEntries')
-    .select('id')
-    .where('createdAt', '<=', subHours(now, RETENTION_HOURS).toISOString())
-    .forUpdate()
-    .skipLocked();
-  await transaction.deleteFrom('rateLimitEntries').where('id', 'in', expiredIds).execute();
   await transaction
     .insertInto('rateLimitEntries')
     .values({ emailHash: hashToken(email), kind, createdAt: now.toISOString() })

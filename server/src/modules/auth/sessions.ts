@@ -1,6 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 
+import { SESSION_IDLE_TIMEOUT_DAYS } from '@atiya/core/rules/accountLimits';
 import { type Member, memberSchema } from '@atiya/core/schemas/member';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Database } from '../../database/connection';
 
@@ -19,19 +21,37 @@ export async function createSession(
   const token = randomBytes(32).toString('base64url');
   await database
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), memberId, createdAt: now.toISOString() })
+    .values({ tokenHash: hashToken(token), memberId, renewedAt: now.toISOString() })
     .execute();
   return token;
 }
 
-export async function findMemberByToken(database: Database, token: string): Promise<Member | null> {
-  const member = await database
+/** Returns null for an unknown or expired token. Renews the session at most once a day. */
+export async function authenticateSession(
+  database: Database,
+  token: string,
+  now: Date,
+): Promise<Member | null> {
+  const tokenHash = hashToken(token);
+  const session = await database
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
-    .select(MEMBER_COLUMNS)
-    .where('tokenHash', '=', hashToken(token))
+    .select([...MEMBER_COLUMNS, 'renewedAt'])
+    .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
-  return member ?? null;
+  if (session === undefined) return null;
+
+  const { renewedAt, ...member } = session;
+  const idleDays = (now.getTime() - Date.parse(renewedAt)) / millisecondsInDay;
+  if (idleDays >= SESSION_IDLE_TIMEOUT_DAYS) return null;
+  if (idleDays >= 1) {
+    await database
+      .updateTable('sessions')
+      .set({ renewedAt: now.toISOString() })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return member;
 }
 
 export function findMemberByEmail(database: Database, email: string): Promise<Member | undefined> {

@@ -16,13 +16,9 @@ function selectPublishedEvents(
 }
 
 /** The SQL function runs as the restricted role, whatever the role of `database`. */
-export function listCurrentEvents(database: Database, now: Date): Promise<SocietyEvent[]> {
-  return database
-    .selectFrom(sql<SocietyEvent>`list_current_events(${now.toISOString()})`.as('currentEvents'))
-    .select(PUBLIC_COLUMNS)
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+export async function listCurrentEvents(database: Database, now: Date): Promise<SocietyEvent[]> {
+  const query = sql<SocietyEvent>`select * from list_current_events(${now.toISOString()})`;
+  return (await query.execute(database)).rows;
 }
 
 export function listPastEvents(

@@ -1,13 +1,12 @@
 import { isVerifiedMember } from '@atiya/core/rules/access';
 import type { Member, MemberChange, MemberSearch } from '@atiya/core/schemas/member';
 import type { Page } from '@atiya/core/schemas/page';
-import { type Expression, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { createContainsPattern } from '../../database/likePattern';
 import { selectPage } from '../../database/pagination';
 import { HttpError, mapConstraintErrors } from '../../http/HttpError';
 import { MEMBER_COLUMNS } from '../auth/sessions';
+import { createPersonFilter } from './personFilter';
 
 export const mapLastAdminError = mapConstraintErrors({
   members_last_admin: () =>
@@ -18,18 +17,15 @@ export const mapLastAdminError = mapConstraintErrors({
     ),
 });
 
-/** A filter for `members` or `applications`, which share these three columns. */
-export function createPersonFilter(search: string): Expression<boolean> {
-  const pattern = createContainsPattern(search);
-  return sql`(name ilike ${pattern} or email ilike ${pattern} or membership_no ilike ${pattern})`;
-}
-
 export function listMembers(
   transaction: Database,
   { search, cursor }: MemberSearch,
 ): Promise<Page<Member>> {
   return selectPage(
-    transaction.selectFrom('members').select(MEMBER_COLUMNS).where(createPersonFilter(search)),
+    transaction
+      .selectFrom('memberDirectory')
+      .select(MEMBER_COLUMNS)
+      .where(createPersonFilter(search)),
     {
       timeColumn: 'joinedAt',
       idColumn: 'id',

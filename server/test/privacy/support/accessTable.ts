@@ -88,7 +88,7 @@ export const ACCESS_TABLE = {
   'POST /admin/events/:id/cancellation': [401, 403, 403, 403, 200],
   'GET /admin/events/:id/attendees': [401, 403, 403, 403, 200],
   'GET /admin/events/:id/attendees/export': [401, 403, 403, 403, 200],
-  'PUT /admin/registrations/:id/check-in': [401, 403, 403, 403, 204],
+  'PUT /admin/registrations/:id/check-in': [401, 403, 403, 403, 200],
   'PUT /admin/conditions': [401, 403, 403, 403, 200],
   'POST /admin/conditions/import': [401, 403, 403, 403, 200],
   'POST /admin/iss/orbit': [401, 403, 403, 403, 200],

@@ -1,10 +1,10 @@
 import { insertMember } from '../../support/insertMember';
 import { insertReply, insertThread } from '../../support/insertPosts';
+import { insertRow } from '../../support/insertRow';
 import {
   insertChallenge,
   insertJournalEntry,
   insertPhoto,
-  insertRow,
   JOURNAL_DETAILS,
 } from '../../support/observations';
 import { database } from './routeBackend';

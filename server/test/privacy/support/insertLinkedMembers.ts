@@ -4,12 +4,12 @@ import { insertApplication, insertMemberWithPassword } from '../../support/accou
 import { insertEvent, insertRegistration } from '../../support/insertEvent';
 import { insertMember } from '../../support/insertMember';
 import { insertReply, insertThread } from '../../support/insertPosts';
+import { insertRow } from '../../support/insertRow';
 import {
   createImage,
   insertChallenge,
   insertJournalEntry,
   insertPhoto,
-  insertRow,
 } from '../../support/observations';
 
 /** Inserts a photo, a journal entry and a challenge entry. Returns the images' storage paths. */

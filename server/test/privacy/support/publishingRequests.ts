@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { REFERENCE_TLE } from '../../../../core/test/astronomy/iss/referenceTle';
-import { insertRow } from '../../support/observations';
+import { insertRow } from '../../support/insertRow';
 import { database, NOW } from './routeBackend';
 import { createImageInput, createRowInput, createUniqueMonth, storeTestImage } from './rows';
 

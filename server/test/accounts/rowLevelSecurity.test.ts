@@ -4,16 +4,14 @@ import { insertApplication } from '../support/accounts';
 import { insertAdmin, insertMember } from '../support/insertMember';
 import { setUpAccountBackend } from './setUpAccountBackend';
 
-const { database, listRows, runAsMember } = await setUpAccountBackend();
-
-function selectAs(member, table) {
-  return runAsMember(member, (transaction) => transaction.selectFrom(table).selectAll().execute());
-}
+const { database, listRows, listRowsAs, runAsMember } = await setUpAccountBackend();
 
 it.each(['passwords', 'emailCodes', 'sessions', 'rateLimitEntries'])(
   'denies even an admin the table %s',
   async (table) => {
-    await expect(selectAs(await insertAdmin(database), table)).rejects.toThrow('permission denied');
+    await expect(listRowsAs(await insertAdmin(database), table)).rejects.toThrow(
+      'permission denied',
+    );
   },
 );
 
@@ -40,8 +38,15 @@ describe.each([
     await insertMember(database);
     await insertApplication(database, caller && { email: caller.email });
 
-    expect(await selectAs(caller, 'applications')).toEqual([]);
-    expect(await selectAs(caller, 'members')).toMatchObject(caller ? [{ id: caller.id }] : []);
+    expect(await listRowsAs(caller, 'applications')).toEqual([]);
+    expect(await listRowsAs(caller, 'members')).toMatchObject(caller ? [{ id: caller.id }] : []);
+  });
+
+  it.each(['memberDirectory', 'applicationDirectory'])('reads no row of %s', async (view) => {
+    await insertMember(database);
+    await insertApplication(database);
+
+    expect(await listRowsAs(await insertCaller(), view)).toEqual([]);
   });
 
   it('changes no member and no application', async () => {

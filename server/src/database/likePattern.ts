@@ -1,4 +1,0 @@
-/** Returns a LIKE pattern that matches `text` literally, anywhere in a value. */
-export function createContainsPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}

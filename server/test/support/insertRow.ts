@@ -1,0 +1,3 @@
+export function insertRow(database, table, values) {
+  return database.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow();
+}
