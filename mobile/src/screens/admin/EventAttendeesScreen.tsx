@@ -1,4 +1,4 @@
-import type { Attendee } from '@atiya/core/schemas/registration';
+import type { OrderedAttendee } from '@atiya/core/rules/attendees';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -12,14 +12,14 @@ import { AttendeeRow } from '@/features/events/admin/AttendeeRow';
 
 type Props = StaticScreenProps<{ eventId: string }>;
 
-function describeAttendance(attendees: Attendee[]): string {
+function describeAttendance(attendees: OrderedAttendee[]): string {
   const checkedInCount = attendees.filter(({ checkedInAt }) => checkedInAt !== null).length;
   const waitingCount = attendees.filter(({ status }) => status === 'waiting').length;
   const summary = `${checkedInCount} of ${attendees.length - waitingCount} checked in`;
   return waitingCount > 0 ? `${summary}, ${waitingCount} waiting` : summary;
 }
 
-function searchAttendees(attendees: Attendee[], searchText: string): Attendee[] {
+function searchAttendees(attendees: OrderedAttendee[], searchText: string): OrderedAttendee[] {
   const term = searchText.trim().toLowerCase();
   return attendees.filter(({ name, email, membershipNo }) =>
     [name, email, membershipNo].some((field) => field?.toLowerCase().includes(term)),

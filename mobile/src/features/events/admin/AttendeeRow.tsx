@@ -1,4 +1,4 @@
-import type { Attendee } from '@atiya/core/schemas/registration';
+import type { OrderedAttendee } from '@atiya/core/rules/attendees';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -6,21 +6,22 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
+import { formatContactLine } from '@/features/members/formatContactLine';
 import { colors } from '@/theme/tokens';
 
 import { useCheckIn } from './attendeeQueries';
 
-type Props = { attendee: Attendee };
+type Props = { attendee: OrderedAttendee };
 
 export function AttendeeRow({ attendee }: Props): ReactElement {
-  const { name, email, membershipNo, waitingPosition } = attendee;
+  const { name, waitingPosition } = attendee;
   const checkIn = useCheckIn(attendee.id);
   const isCheckedIn = attendee.checkedInAt !== null;
-  const subtitle = membershipNo === null ? email : `${membershipNo} · ${email}`;
+  const subtitle = formatContactLine(attendee);
 
   if (attendee.status === 'waiting') {
     const badge = <Badge label={`Waiting · ${waitingPosition}`} tone="accent" />;
-    return <ListRow title={name} subtitle={email} trailing={badge} />;
+    return <ListRow title={name} subtitle={subtitle} trailing={badge} />;
   }
 
   const checkMark = isCheckedIn ? (
