@@ -17,7 +17,7 @@ import { registerRequestLogging } from './plugins/requestLogging';
 import { registerSchemaCompilers } from './plugins/schemas';
 import { registerSecurityHeaders } from './plugins/securityHeaders';
 
-export type ServerOptions = {
+type ServerOptions = {
   database: Database;
   mediaStorage: MediaStorage;
   skyDataSource: SkyDataSource;

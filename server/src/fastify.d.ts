@@ -10,7 +10,7 @@ import type { AccessLevel } from './plugins/authentication';
 
 declare module 'fastify' {
   interface FastifyInstance {
-    /** Bypasses row-level security. Only for work that has no session yet, or on credentials. */
+    /** Bypasses row-level security. docs/architecture.md lists each use. */
     privilegedDatabase: Database;
     clock: Clock;
     mediaStorage: MediaStorage;

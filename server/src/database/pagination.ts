@@ -1,4 +1,5 @@
 import { type Cursor, encodeCursor, type Page, PAGE_SIZE } from '@atiya/core/schemas/page';
+import type { CalendarDate } from '@atiya/core/time/timeZone';
 import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 
 type PageOptions<Column, Row> = {
@@ -9,6 +10,15 @@ type PageOptions<Column, Row> = {
   cursor: Cursor | undefined;
   getTime: (row: Row) => string;
 };
+
+/** Options of `selectPage` for a table that is listed by its `date` column, latest first. */
+export const DATE_PAGE_OPTIONS = {
+  timeColumn: 'date',
+  idColumn: 'id',
+  direction: 'desc',
+  // A cursor holds an instant. PostgreSQL drops its time when it reads the value as a date.
+  getTime: ({ date }: { date: CalendarDate }): string => `${date}T00:00:00Z`,
+} as const;
 
 /** Selects the rows of `query` that follow `cursor`, by keyset pagination. */
 export async function selectPage<Schema, Table extends keyof Schema, Row extends { id: string }>(

@@ -25,7 +25,7 @@ type JobDependencies = {
   logger: Logger;
 };
 
-export type JobRunner = { stop(): Promise<void> };
+type JobRunner = { stop(): Promise<void> };
 
 const RESTART_DELAY_MS = 1000;
 

@@ -3,19 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { loadStarterSpots } from '../../src/modules/spots/loadStarterSpots';
-import { insertAdmin, insertMember } from '../support/insertMember';
+import { insertMember } from '../support/insertMember';
+import { insertRow } from '../support/insertRow';
 import { setUpTestBackend } from '../support/setUpTestBackend';
 
-const { database, sendRequest, runAsMember } = await setUpTestBackend();
+const { database, sendRequest, sendAdminRequest, runAsMember } = await setUpTestBackend();
 
 const SPOT_INPUT = { name: 'Test Ridge', lat: 25.1234, lng: 94.4588, bortle: 3, notes: 'On foot' };
 
-async function putSpot(spotId, overrides) {
-  const member = await insertAdmin(database);
-  return sendRequest('PUT', `/admin/spots/${spotId}`, {
-    member,
-    body: { ...SPOT_INPUT, ...overrides },
-  });
+function putSpot(spotId, overrides?) {
+  return sendAdminRequest('PUT', `/admin/spots/${spotId}`, { ...SPOT_INPUT, ...overrides });
 }
 
 async function listSpots() {
@@ -40,7 +37,7 @@ describe('routes', () => {
 
     const response = await putSpot(spotId);
 
-    expect(response.statusCode).toBe(200);
+    expect(response.statusCode).toBe(204);
     expect(await listSpots()).toHaveLength(1);
   });
 
@@ -79,7 +76,7 @@ describe('routes', () => {
 });
 
 it('lets no row-level write through for a member who is not an admin', async () => {
-  const spot = (await putSpot(randomUUID())).json();
+  const spot = await insertRow(database, 'spots', SPOT_INPUT);
 
   await runAsMember(await insertMember(database), async (transaction) => {
     await transaction.updateTable('spots').set({ bortle: 9 }).execute();
@@ -110,9 +107,7 @@ describe('loadStarterSpots', () => {
     await loadStarterSpots(database);
     const [editedSpot, deletedSpot] = await listSpots();
     await putSpot(editedSpot.id);
-    await sendRequest('DELETE', `/admin/spots/${deletedSpot.id}`, {
-      member: await insertAdmin(database),
-    });
+    await sendAdminRequest('DELETE', `/admin/spots/${deletedSpot.id}`);
 
     const addedCount = await loadStarterSpots(database);
 
@@ -122,7 +117,7 @@ describe('loadStarterSpots', () => {
   });
 
   it('keeps a spot that an admin created under the name of a starter spot', async () => {
-    const spot = (await putSpot(randomUUID(), { name: 'Ukhrul' })).json();
+    const spot = await insertRow(database, 'spots', { ...SPOT_INPUT, name: 'Ukhrul' });
 
     const addedCount = await loadStarterSpots(database);
 

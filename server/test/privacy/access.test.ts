@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { insertMember } from '../support/insertMember';
 import { ACCESS_TABLE, CALLER_KINDS } from './support/accessTable';
 import { findEmailAddresses } from './support/findEmailAddresses';
-import { database, registeredRoutes } from './support/routeBackend';
+import { backend, database, registeredRoutes } from './support/routeBackend';
 import { createValidRequest, sendRouteRequest } from './support/validRequests';
 
 /** Fastify derives a HEAD route from each GET route, and the CORS plugin adds the preflight. */
@@ -27,6 +27,18 @@ it('has a row in the access table for every route of the server', () => {
   const routes = [...registeredRoutes.keys()].filter((route) => !isGeneratedRoute(route));
 
   expect(Object.keys(ACCESS_TABLE).sort()).toEqual(routes.sort());
+});
+
+it('lists the success status of every route in the OpenAPI document', async () => {
+  const { paths } = (await backend.server.inject('/openapi.json')).json();
+
+  const undocumentedRoutes = Object.entries(ACCESS_TABLE).filter(([route, statuses]) => {
+    const [method, url] = route.toLowerCase().split(' ');
+    const { responses } = paths[url.replace(/:(\w+)/g, '{$1}')][method];
+    return responses[Math.min(...statuses)] === undefined;
+  });
+
+  expect(undocumentedRoutes).toEqual([]);
 });
 
 describe.each(Object.entries(ACCESS_TABLE))('%s', (route, expectedStatuses) => {

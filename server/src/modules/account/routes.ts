@@ -2,9 +2,9 @@ import { passwordChangeSchema } from '@atiya/core/schemas/auth';
 import { memberSchema, nameChangeSchema } from '@atiya/core/schemas/member';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
-import * as z from 'zod';
 
 import { createFieldError } from '../../http/HttpError';
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { getBearerToken, requireMember } from '../../plugins/authentication';
 import { hashPassword, insertPassword, runWithCorrectPassword } from '../auth/passwords';
 import { revokeCredentials } from '../auth/sessions';
@@ -38,7 +38,7 @@ export const accountRoutes: FastifyPluginAsyncZod = async (server) => {
     '/me/password',
     {
       config: { access: 'signedIn' },
-      schema: { body: passwordChangeSchema, response: { 204: z.undefined() } },
+      schema: { body: passwordChangeSchema, response: NO_CONTENT_RESPONSE },
     },
     async (request, reply) => {
       const { currentPassword, newPassword } = request.body;
@@ -61,7 +61,7 @@ export const accountRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.delete(
     '/me',
-    { config: { access: 'signedIn' }, schema: { response: { 204: z.undefined() } } },
+    { config: { access: 'signedIn' }, schema: { response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       await deleteAccount(privilegedDatabase, requireMember(request), clock.getNow());
       return reply.code(204).send();

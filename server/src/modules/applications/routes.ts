@@ -10,8 +10,8 @@ import { importFileSchema } from '@atiya/core/schemas/importFile';
 import { memberImportSchema } from '@atiya/core/schemas/memberImport';
 import { createPageSchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { createIpLimitHook } from '../../plugins/rateLimit';
 import { importMembers, previewMemberImport } from './memberImport';
 import {
@@ -32,7 +32,7 @@ export const applicationRoutes: FastifyPluginAsyncZod = async (server) => {
     '/applications',
     {
       config: { access: 'public' },
-      schema: { body: applicationInputSchema, response: { 204: z.undefined() } },
+      schema: { body: applicationInputSchema, response: NO_CONTENT_RESPONSE },
       preHandler: createIpLimitHook(server, {
         maxRequestCount: MAX_APPLICATIONS_PER_DAY_PER_IP,
         timeWindow: '1 day',
@@ -78,7 +78,7 @@ export const applicationRoutes: FastifyPluginAsyncZod = async (server) => {
     '/admin/applications/:id',
     {
       config: { access: 'admin' },
-      schema: { params: idParametersSchema, response: { 204: z.undefined() } },
+      schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
     },
     async (request, reply) => {
       await request.runTransaction((transaction) =>

@@ -7,9 +7,9 @@ import {
 } from '@atiya/core/schemas/auth';
 import { memberSchema, sessionSchema } from '@atiya/core/schemas/member';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
 import { HttpError } from '../../http/HttpError';
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { getBearerToken, requireMember } from '../../plugins/authentication';
 import { requestPasswordReset, resetPassword } from './passwordReset';
 import { signIn } from './passwords';
@@ -47,7 +47,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.post(
     '/auth/logout',
-    { config: { access: 'signedIn' }, schema: { response: { 204: z.undefined() } } },
+    { config: { access: 'signedIn' }, schema: { response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       await revokeSession(privilegedDatabase, getBearerToken(request) ?? '');
       return reply.code(204).send();
@@ -66,7 +66,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.post(
     '/auth/resend',
-    { config: { access: 'signedIn' }, schema: { response: { 204: z.undefined() } } },
+    { config: { access: 'signedIn' }, schema: { response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       await resendVerificationCode(privilegedDatabase, requireMember(request), clock.getNow());
       return reply.code(204).send();
@@ -77,7 +77,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (server) => {
     '/auth/forgot-password',
     {
       config: { access: 'public' },
-      schema: { body: resetRequestSchema, response: { 204: z.undefined() } },
+      schema: { body: resetRequestSchema, response: NO_CONTENT_RESPONSE },
     },
     async (request, reply) => {
       await requestPasswordReset(privilegedDatabase, request.body.email, clock.getNow());

@@ -3,13 +3,17 @@ import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { createPageSchema, pageQuerySchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { requireMember } from '../../plugins/authentication';
 import { createBlock, deleteBlock, listBlockedMembers } from './queries';
 
 /** `:id` is the id of the blocked member. */
 export const blockRoutes: FastifyPluginAsyncZod = async (server) => {
   const config = { access: 'verified' } as const;
-  const writeOptions = { config, schema: { params: idParametersSchema } };
+  const writeOptions = {
+    config,
+    schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
+  };
 
   server.get(
     '/blocks',

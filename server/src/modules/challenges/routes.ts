@@ -3,6 +3,7 @@ import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { createPageSchema, pageQuerySchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { challengeEntryRoutes } from './entryRoutes';
 import { deleteChallenge, getChallenge, listChallenges, upsertChallenge } from './queries';
 
@@ -48,7 +49,10 @@ export const challengeRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.delete(
     '/admin/challenges/:id',
-    { config: { access: 'admin' }, schema: { params: idParametersSchema } },
+    {
+      config: { access: 'admin' },
+      schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
+    },
     async (request, reply) => {
       await request.runTransaction((transaction) =>
         deleteChallenge(transaction, request.params.id),

@@ -1,7 +1,7 @@
 import { contentInputSchema, contentItemSchema } from '@atiya/core/schemas/content';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { registerEditorRoutes } from './editorRoutes';
+import { registerEditorRoutes } from '../../http/editorRoutes';
 import { listContentItems } from './queries';
 
 export const contentRoutes: FastifyPluginAsyncZod = async (server) => {

@@ -3,8 +3,8 @@ import { createPageSchema, pageQuerySchema } from '@atiya/core/schemas/page';
 import { getCalendarDate } from '@atiya/core/time/timeZone';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { registerEditorRoutes } from '../../http/editorRoutes';
 import { HttpError } from '../../http/HttpError';
-import { registerEditorRoutes } from '../content/editorRoutes';
 import { findCurrentDigest, listDigests } from './queries';
 
 function createDuplicateDateError(): HttpError {

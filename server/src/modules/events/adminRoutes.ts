@@ -9,6 +9,7 @@ import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { createPageSchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import {
   cancelEvent,
   createEvent,
@@ -70,7 +71,7 @@ export const adminEventRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.delete(
     '/admin/events/:id',
-    { config, schema: { params: idParametersSchema } },
+    { config, schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       await request.runTransaction((transaction) => deleteEvent(transaction, request.params.id));
       return reply.code(204).send();

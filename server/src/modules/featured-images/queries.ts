@@ -4,8 +4,7 @@ import { getImageUrls, type ImageUrls } from '@atiya/core/schemas/publishedImage
 import type { CalendarDate } from '@atiya/core/time/timeZone';
 
 import type { Database } from '../../database/connection';
-import { selectPage } from '../../database/pagination';
-import { DATE_PAGE_OPTIONS } from '../content/datePageOptions';
+import { DATE_PAGE_OPTIONS, selectPage } from '../../database/pagination';
 
 function toFeaturedImage(row: Omit<FeaturedImage, keyof ImageUrls>): FeaturedImage {
   return { ...row, ...getImageUrls(row.imageId) };

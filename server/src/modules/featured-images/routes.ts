@@ -3,7 +3,7 @@ import { createPageSchema, pageQuerySchema } from '@atiya/core/schemas/page';
 import { getCalendarDate } from '@atiya/core/time/timeZone';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { registerEditorRoutes } from '../content/editorRoutes';
+import { registerEditorRoutes } from '../../http/editorRoutes';
 import { listCarouselImages, listFeaturedImages } from './queries';
 
 export const featuredImageRoutes: FastifyPluginAsyncZod = async (server) => {

@@ -3,9 +3,9 @@ import type { Cursor, Page } from '@atiya/core/schemas/page';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { assertWithinDailyLimit } from '../../database/dailyLimit';
 import { selectPage } from '../../database/pagination';
 import type { ImageVariant } from '../../media/imageFiles';
-import { assertWithinDailyLimit } from '../photos/dailyLimit';
 
 /** Null without a photo. `version` changes with the photo, so that no cache shows a replaced one. */
 function buildImageUrl(variant: ImageVariant): RawBuilder<string | null> {

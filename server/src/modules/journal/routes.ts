@@ -3,6 +3,7 @@ import { journalDetailsSchema, journalEntrySchema } from '@atiya/core/schemas/jo
 import { createPageSchema, pageQuerySchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { imageParametersSchema, sendImage } from '../../media/imageFiles';
 import { readImageUpload } from '../../media/readImageUpload';
 import { storeImageWithRow } from '../../media/storeImageWithRow';
@@ -16,7 +17,10 @@ import {
 } from './queries';
 
 const config = { access: 'verified' } as const;
-const entryRouteOptions = { config, schema: { params: idParametersSchema } };
+const entryRouteOptions = {
+  config,
+  schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
+};
 
 export const journalRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(

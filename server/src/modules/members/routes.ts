@@ -2,8 +2,8 @@ import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { memberChangeSchema, memberSchema, memberSearchSchema } from '@atiya/core/schemas/member';
 import { createPageSchema } from '@atiya/core/schemas/page';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { deleteAccount } from '../account/deleteAccount';
 import { getMember, listMembers, updateMember } from './queries';
 
@@ -41,7 +41,7 @@ export const memberRoutes: FastifyPluginAsyncZod = async (server) => {
     '/admin/members/:id',
     {
       config: { access: 'admin' },
-      schema: { params: idParametersSchema, response: { 204: z.undefined() } },
+      schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
     },
     async (request, reply) => {
       const member = await request.runTransaction((transaction) =>

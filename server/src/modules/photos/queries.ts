@@ -3,11 +3,11 @@ import type { Photo, PhotoDetails, PhotoReview } from '@atiya/core/schemas/photo
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { assertWithinDailyLimit } from '../../database/dailyLimit';
 import { selectPage } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 import { HttpError } from '../../http/HttpError';
 import type { ImageVariant } from '../../media/imageFiles';
-import { assertWithinDailyLimit } from './dailyLimit';
 
 type PhotoQuery = SelectQueryBuilder<Tables, 'photos' | 'memberNames', Photo>;
 

@@ -13,6 +13,7 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { createFieldError } from '../../http/HttpError';
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { imageParametersSchema, sendImage } from '../../media/imageFiles';
 import { readImageUpload } from '../../media/readImageUpload';
 import { storeImageWithRow } from '../../media/storeImageWithRow';
@@ -101,7 +102,10 @@ export const photoRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.delete(
     '/photos/:id',
-    { config: { access: 'verified' }, schema: { params: idParametersSchema } },
+    {
+      config: { access: 'verified' },
+      schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
+    },
     async (request, reply) => {
       await request.runTransaction((transaction) => deletePhoto(transaction, request.params.id));
       return reply.code(204).send();

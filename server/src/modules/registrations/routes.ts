@@ -2,6 +2,7 @@ import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { ownRegistrationSchema, registrationResultSchema } from '@atiya/core/schemas/registration';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { requireMember } from '../../plugins/authentication';
 import { createRefusalError } from './outcomes';
 import { cancelRegistration, listOwnRegistrations } from './queries';
@@ -36,7 +37,10 @@ export const registrationRoutes: FastifyPluginAsyncZod = async (server) => {
 
     server.delete(
       url,
-      { config: { access: 'verified' }, schema: { params: idParametersSchema } },
+      {
+        config: { access: 'verified' },
+        schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE },
+      },
       async (request, reply) => {
         await request.runTransaction((transaction) =>
           cancelRegistration(transaction, request.params.id, isForWaitingList),

@@ -4,6 +4,7 @@ import { postSchema } from '@atiya/core/schemas/post';
 import { newReplySchema, replyInputSchema } from '@atiya/core/schemas/reply';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { requireMember } from '../../plugins/authentication';
 import { createReply, deleteReply, listReplies, updateReply } from './queries';
 
@@ -50,8 +51,12 @@ export const replyRoutes: FastifyPluginAsyncZod = async (server) => {
       ),
   );
 
-  server.delete('/replies/:id', { config, schema: { params } }, async (request, reply) => {
-    await request.runTransaction((transaction) => deleteReply(transaction, request.params.id));
-    return reply.code(204).send();
-  });
+  server.delete(
+    '/replies/:id',
+    { config, schema: { params, response: NO_CONTENT_RESPONSE } },
+    async (request, reply) => {
+      await request.runTransaction((transaction) => deleteReply(transaction, request.params.id));
+      return reply.code(204).send();
+    },
+  );
 };

@@ -7,13 +7,17 @@ import {
 } from '@atiya/core/schemas/report';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { requireMember } from '../../plugins/authentication';
 import { createReport, listReportedPosts, reviewReportedPost } from './queries';
 
 export const reportRoutes: FastifyPluginAsyncZod = async (server) => {
   server.post(
     '/reports',
-    { config: { access: 'verified' }, schema: { body: reportTargetSchema } },
+    {
+      config: { access: 'verified' },
+      schema: { body: reportTargetSchema, response: NO_CONTENT_RESPONSE },
+    },
     async (request, reply) => {
       await request.runTransaction((transaction) =>
         createReport(transaction, requireMember(request).id, request.body),
@@ -39,7 +43,11 @@ export const reportRoutes: FastifyPluginAsyncZod = async (server) => {
     '/admin/reported-posts/:id/review',
     {
       config: { access: 'admin' },
-      schema: { params: idParametersSchema, body: reportReviewSchema },
+      schema: {
+        params: idParametersSchema,
+        body: reportReviewSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
     },
     async (request, reply) => {
       await request.runTransaction((transaction) =>

@@ -16,7 +16,7 @@ export function listSkyEventsInYear(database: Database, year: number): Promise<S
     .execute();
 }
 
-export function selectSkyEventPage(
+export function listSkyEvents(
   database: Database,
   cursor: Cursor | undefined,
 ): Promise<Page<SkyEvent>> {
@@ -27,17 +27,4 @@ export function selectSkyEventPage(
     cursor,
     getTime: ({ peakAt }) => peakAt,
   });
-}
-
-export function upsertSkyEvent(database: Database, skyEvent: SkyEvent): Promise<SkyEvent> {
-  return database
-    .insertInto('skyEvents')
-    .values(skyEvent)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(skyEvent))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export async function deleteSkyEvent(database: Database, skyEventId: string): Promise<void> {
-  await database.deleteFrom('skyEvents').where('id', '=', skyEventId).execute();
 }

@@ -1,4 +1,3 @@
-import { idParametersSchema } from '@atiya/core/schemas/fields';
 import { createPageSchema, pageQuerySchema } from '@atiya/core/schemas/page';
 import {
   skyEventInputSchema,
@@ -7,16 +6,16 @@ import {
 } from '@atiya/core/schemas/skyEvent';
 import { toWallClock } from '@atiya/core/time/timeZone';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
-import { deleteSkyEvent, listSkyEventsInYear, selectSkyEventPage, upsertSkyEvent } from './queries';
+import { registerEditorRoutes } from '../../http/editorRoutes';
+import { listSkyEvents, listSkyEventsInYear } from './queries';
 
 export const skyEventRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(
     '/sky-events',
     {
       config: { access: 'public' },
-      schema: { querystring: skyEventQuerySchema, response: { 200: z.array(skyEventSchema) } },
+      schema: { querystring: skyEventQuerySchema, response: { 200: skyEventSchema.array() } },
     },
     (request) => {
       const year =
@@ -32,37 +31,12 @@ export const skyEventRoutes: FastifyPluginAsyncZod = async (server) => {
       schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(skyEventSchema) } },
     },
     (request) =>
-      request.runTransaction((transaction) =>
-        selectSkyEventPage(transaction, request.query.cursor),
-      ),
+      request.runTransaction((transaction) => listSkyEvents(transaction, request.query.cursor)),
   );
 
-  // The client generates a new event's id, so a retried request creates no second event.
-  server.put(
-    '/admin/sky-events/:id',
-    {
-      config: { access: 'admin' },
-      schema: {
-        params: idParametersSchema,
-        body: skyEventInputSchema,
-        response: { 200: skyEventSchema },
-      },
-    },
-    (request) => {
-      const skyEvent = { ...request.body, id: request.params.id };
-      return request.runTransaction((transaction) => upsertSkyEvent(transaction, skyEvent));
-    },
-  );
-
-  server.delete(
-    '/admin/sky-events/:id',
-    {
-      config: { access: 'admin' },
-      schema: { params: idParametersSchema, response: { 204: z.undefined() } },
-    },
-    async (request, reply) => {
-      await request.runTransaction((transaction) => deleteSkyEvent(transaction, request.params.id));
-      return reply.code(204).send();
-    },
-  );
+  registerEditorRoutes(server, {
+    url: '/admin/sky-events/:id',
+    table: 'skyEvents',
+    inputSchema: skyEventInputSchema,
+  });
 };

@@ -6,16 +6,3 @@ import type { Database } from '../../database/connection';
 export function listSpots(database: Database): Promise<Spot[]> {
   return database.selectFrom('spots').selectAll().orderBy('bortle').orderBy('name').execute();
 }
-
-export function upsertSpot(database: Database, spot: Spot): Promise<Spot> {
-  return database
-    .insertInto('spots')
-    .values(spot)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(spot))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export async function deleteSpot(database: Database, spotId: string): Promise<void> {
-  await database.deleteFrom('spots').where('id', '=', spotId).execute();
-}

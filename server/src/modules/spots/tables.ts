@@ -1,7 +1,4 @@
 import type { SpotInput } from '@atiya/core/schemas/spot';
 import type { Generated } from 'kysely';
 
-export type SpotTables = {
-  spots: SpotInput & { id: Generated<string> };
-  loadedContent: { key: string };
-};
+export type SpotTables = { spots: SpotInput & { id: Generated<string> } };

@@ -8,6 +8,7 @@ import {
 } from '@atiya/core/schemas/thread';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { NO_CONTENT_RESPONSE } from '../../http/noContent';
 import { requireMember } from '../../plugins/authentication';
 import { createThread, deleteThread, getThread, listThreads, updateThread } from './queries';
 
@@ -62,7 +63,7 @@ export const threadRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.delete(
     '/threads/:id',
-    { config, schema: { params: idParametersSchema } },
+    { config, schema: { params: idParametersSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       await request.runTransaction((transaction) => deleteThread(transaction, request.params.id));
       return reply.code(204).send();

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection';
-import { HttpError } from '../../http/HttpError';
+import { HttpError } from '../http/HttpError';
+import type { Database } from './connection';
 
 const DAILY_LIMITS = {
   photos: { maxRowCount: 30, itemName: 'photos' },

@@ -2,17 +2,22 @@ import type { ContentInput } from '@atiya/core/schemas/content';
 import type { DigestInput } from '@atiya/core/schemas/digest';
 import type { FeaturedImageInput } from '@atiya/core/schemas/featuredImage';
 import { idParametersSchema } from '@atiya/core/schemas/fields';
+import type { SkyEventInput } from '@atiya/core/schemas/skyEvent';
+import type { SpotInput } from '@atiya/core/schemas/spot';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import * as z from 'zod';
+import type * as z from 'zod';
 
-import { createFieldError, type HttpError, mapConstraintErrors } from '../../http/HttpError';
+import { createFieldError, type HttpError, mapConstraintErrors } from './HttpError';
+import { NO_CONTENT_RESPONSE } from './noContent';
 
 type EditorResource = {
   /** Ends in `/:id`. */
   url: string;
-  table: 'digests' | 'featuredImages' | 'contentItems';
-  inputSchema: z.ZodType<DigestInput | FeaturedImageInput | ContentInput>;
+  table: 'digests' | 'featuredImages' | 'contentItems' | 'skyEvents' | 'spots';
+  inputSchema: z.ZodType<
+    DigestInput | FeaturedImageInput | ContentInput | SkyEventInput | SpotInput
+  >;
   constraintErrors?: Record<string, () => HttpError>;
 };
 
@@ -22,7 +27,7 @@ export function registerEditorRoutes(
   { url, table, inputSchema, constraintErrors }: EditorResource,
 ): void {
   const typedServer = server.withTypeProvider<ZodTypeProvider>();
-  const schema = { params: idParametersSchema, response: { 204: z.undefined() } };
+  const schema = { params: idParametersSchema, response: NO_CONTENT_RESPONSE };
   const rethrowAsRefusal = mapConstraintErrors({
     image_exists: () =>
       createFieldError('imageId', 'This image is no longer available. Choose it again.'),
