@@ -90,6 +90,7 @@ Atiya is running. Ctrl-C stops it.
   Password         ${TEST_PASSWORD}
   To try sign-up   ${APPROVED_APPLICANT_EMAIL}
 
+The sky is real. Members, events, the forecast and the ISS orbit are samples.
 Each email is printed here as it is sent.`);
 
   await Promise.race([
