@@ -5,9 +5,9 @@ import { formatInstant } from '@atiya/core/time/formatting';
 import { fromWallClock, getCalendarDate } from '@atiya/core/time/timeZone';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { Button, Dialog, Portal } from 'react-native-paper';
 
-import { AppDialog } from '@/components/AppDialog';
-import { Button } from '@/components/Button';
+import { sizes } from '@/theme/tokens';
 
 import type { DateTimePickerProps } from './DeviceAdapters';
 
@@ -45,19 +45,30 @@ function IosPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps): 
   const [date, setDate] = useState(() => toPickerDate(mode, value));
 
   return (
-    <AppDialog title={`Choose a ${mode}`} onDismiss={onDismiss}>
-      <NativeDateTimePicker
-        testID="date-time-picker"
-        mode={mode}
-        display="spinner"
-        themeVariant="dark"
-        value={date}
-        onValueChange={(_event, newDate) => setDate(newDate)}
-        style={styles.spinner}
-      />
-      <Button label="OK" onPress={() => onConfirm(fromPickerDate(mode, date))} />
-      <Button label="Cancel" variant="outlined" onPress={onDismiss} />
-    </AppDialog>
+    <Portal>
+      <Dialog visible onDismiss={onDismiss}>
+        <NativeDateTimePicker
+          testID="date-time-picker"
+          mode={mode}
+          display="spinner"
+          themeVariant="dark"
+          value={date}
+          onValueChange={(_event, newDate) => setDate(newDate)}
+          style={styles.spinner}
+        />
+        <Dialog.Actions>
+          <Button onPress={onDismiss} contentStyle={styles.button}>
+            Cancel
+          </Button>
+          <Button
+            onPress={() => onConfirm(fromPickerDate(mode, date))}
+            contentStyle={styles.button}
+          >
+            OK
+          </Button>
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
   );
 }
 
@@ -65,4 +76,5 @@ export const DateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
 
 const styles = StyleSheet.create({
   spinner: { alignSelf: 'center' },
+  button: { minHeight: sizes.touchTarget },
 });

@@ -1,5 +1,5 @@
 import { getAccessState, isAdmin } from '@atiya/core/rules/access';
-import { type Session, sessionSchema } from '@atiya/core/schemas/member';
+import { sessionSchema } from '@atiya/core/schemas/member';
 
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import { setSession, useSessionStore } from '@/state/sessionStore';
