@@ -7,13 +7,23 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 
-type Props = { title: string; onDismiss: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  onDismiss: () => void;
+  isBackdropDismissable?: boolean;
+  children: ReactNode;
+};
 
 /**
  * Open while mounted. It renders outside the navigator, so `children` cannot use navigation hooks.
  * React Native's own Modal opens a window that red mode would not cover.
  */
-export function AppDialog({ title, onDismiss, children }: Props): ReactElement {
+export function AppDialog({
+  title,
+  onDismiss,
+  isBackdropDismissable = true,
+  children,
+}: Props): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
     return registerOpenDialog();
@@ -23,6 +33,8 @@ export function AppDialog({ title, onDismiss, children }: Props): ReactElement {
     <Portal>
       <Modal
         visible
+        dismissable={isBackdropDismissable}
+        dismissableBackButton
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Close dialog"
         contentContainerStyle={styles.dialog}

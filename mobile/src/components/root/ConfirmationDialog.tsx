@@ -19,8 +19,9 @@ export function ConfirmationDialog(): ReactElement | null {
   } = confirmation;
   const closeDialog = (): void => dismissConfirmation(confirmation);
 
+  // The second tap of a double tap on the opening button lands on the backdrop.
   return (
-    <AppDialog title={title} onDismiss={closeDialog}>
+    <AppDialog title={title} onDismiss={closeDialog} isBackdropDismissable={false}>
       <AppText>{message}</AppText>
       <Button
         label={confirmLabel}
