@@ -173,6 +173,14 @@ describe('reminders', () => {
     ]);
   });
 
+  it('are turned off when the notification permission is revoked', async () => {
+    device.notificationPermission = 'denied';
+
+    await refetchOnForeground();
+
+    expect(useSettingsStore.getState().notifyEvents).toBe(false);
+  });
+
   it('are kept by a restart offline', async () => {
     const expectedReminders = [...device.reminders];
     // The cache is written to storage after a delay.
@@ -181,7 +189,7 @@ describe('reminders', () => {
     queryClient.clear();
     await setNetworkConnected(false);
 
-    device = await renderEventDetail({ device: { reminders: device.reminders } });
+    device = await renderEventDetail({ device });
 
     expect(screen.getByText('Registered')).toBeOnTheScreen();
     expect(device.reminders).toEqual(expectedReminders);

@@ -43,6 +43,14 @@ export async function syncEventReminders(
   ]);
 }
 
+/** Notifications can be turned off in system settings, and no reminder would then be shown. */
+export function disableRevokedEventReminders(adapter: ReminderAdapter): void {
+  if (!useSettingsStore.getState().notifyEvents) return;
+  adapter.hasPermission().then((isGranted) => {
+    if (!isGranted) useSettingsStore.setState({ notifyEvents: false });
+  }, showErrorToast);
+}
+
 export function enableEventReminders(adapter: ReminderAdapter): void {
   adapter.requestPermission().then((isGranted) => {
     if (isGranted) useSettingsStore.setState({ notifyEvents: true });

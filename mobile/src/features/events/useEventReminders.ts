@@ -3,17 +3,19 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useDevice } from '@/device/DeviceContext';
+import { useIsForeground } from '@/hooks/useIsScreenActive';
 import { useMember } from '@/state/sessionStore';
 import { useSettingsStore } from '@/state/settingsStore';
 import { showToast } from '@/state/toastStore';
 
 import { useCurrentEvents } from './eventQueries';
-import { syncEventReminders } from './eventReminders';
+import { disableRevokedEventReminders, syncEventReminders } from './eventReminders';
 import { findRegistration, useOwnRegistrations } from './registrationQueries';
 
-/** Keeps the device's reminders in step with the member's seats and the notifications setting. */
+/** Synchronises the device's reminders with the member's seats and the notifications setting. */
 export function useEventReminders(): void {
   const { reminders } = useDevice();
+  const isForeground = useIsForeground();
   const isSignedIn = useMember() !== null;
   const isEnabled = useSettingsStore((settings) => settings.notifyEvents) && isSignedIn;
   const events = useCurrentEvents(isEnabled).data;
@@ -25,6 +27,10 @@ export function useEventReminders(): void {
     mutationFn: (ownEvents: SocietyEvent[]) => syncEventReminders(reminders, ownEvents),
     onError: () => showToast('Could not update your event reminders'),
   });
+
+  useEffect(() => {
+    if (isForeground) disableRevokedEventReminders(reminders);
+  }, [isForeground, reminders]);
 
   useEffect(() => {
     if (!isEnabled) {
