@@ -4,6 +4,7 @@ import { insertMemberWithPassword, readEmailedCode } from '../server/test/suppor
 import { insertAdmin } from '../server/test/support/insertMember';
 import { submitApplication, submitSignUp } from './support/accountForms';
 import { dropNextResponse } from './support/dropNextResponse';
+import { pauseNextRequest } from './support/pauseNextRequest';
 import { test } from './support/test';
 
 const EMAIL = 'newcomer@example.org';
@@ -108,8 +109,7 @@ test('a sign-in that succeeds after its screen was left closes no other screen',
   page,
 }) => {
   const { email, password } = await insertMemberWithPassword(backend.database);
-  const pendingLogin = Promise.withResolvers();
-  await page.route('**/auth/login', pendingLogin.resolve);
+  const resumeRequest = await pauseNextRequest(page, '**/auth/login');
   await app.open('SignIn');
   await app.getField('Email').fill(email);
   await app.getField('Password').fill(password);
@@ -118,7 +118,7 @@ test('a sign-in that succeeds after its screen was left closes no other screen',
   await app.openTab('Profile');
   await app.getButton('Forgot password').click();
 
-  await (await pendingLogin.promise).continue();
+  await resumeRequest();
   await page.getByText('Signed in as').waitFor({ state: 'attached' });
 
   await expect(app.getButton('Send code')).toBeVisible();

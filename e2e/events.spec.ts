@@ -4,6 +4,7 @@ import { insertMemberWithPassword } from '../server/test/support/accounts';
 import { insertAttendees, insertEvent } from '../server/test/support/insertEvent';
 import { insertAdmin, insertMember } from '../server/test/support/insertMember';
 import { dropNextResponse } from './support/dropNextResponse';
+import { pauseNextRequest } from './support/pauseNextRequest';
 import { test } from './support/test';
 
 /** 21:00 in Imphal. */
@@ -166,4 +167,39 @@ test('an organiser seats a waiting member, checks them in, exports the list and 
     { recipient: member.email, subject: 'You have a seat: Test Event' },
     { recipient: member.email, subject: 'Cancelled: Test Event' },
   ]);
+});
+
+test('a double tap on Cancel, and on its confirmation, frees the seat', async ({
+  app,
+  backend,
+}) => {
+  const event = await insertEvent(backend.database, { capacity: 5 });
+  const [member] = await insertAttendees(backend.database, event, 'registered', 1);
+  await openEvent(app, event, { member });
+
+  await app.getButton('Cancel').dblclick({ delay: 60 });
+  await app.getButton('Cancel registration').dblclick({ delay: 60 });
+
+  await expect(app.getText('5 of 5 seats left')).toBeVisible();
+});
+
+test('a save that succeeds after the editor was left closes no other screen', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const event = await insertEvent(backend.database);
+  await openEvent(app, event, { member: await insertAdmin(backend.database) });
+  await app.getButton('Manage this event').click();
+  await app.getButton('Edit or move').click();
+  await app.getField('Title').fill('Jupiter watch');
+  const resumeRequest = await pauseNextRequest(page, `**/admin/events/${event.id}`);
+  await app.getButton('Save changes').dblclick();
+  await app.getButton('Back').click();
+  await app.pressDialogButton('Discard');
+
+  await resumeRequest();
+
+  await expect(app.getText('The event is saved')).toBeVisible();
+  await expect(app.getButton('Edit or move')).toBeVisible();
 });

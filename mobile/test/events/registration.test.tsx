@@ -174,7 +174,7 @@ describe('reminders', () => {
   });
 
   it('are turned off when the notification permission is revoked', async () => {
-    device.notificationPermission = 'denied';
+    device.reminderPermission = 'denied';
 
     await refetchOnForeground();
 
