@@ -110,3 +110,12 @@ it('warns when a new venue keeps the coordinates of the old one', async () => {
 
   expect(screen.getByText(/Directions still leads to Ukhrul/)).toBeOnTheScreen();
 });
+
+it('says that a change of coordinates alone is emailed', async () => {
+  mockSavedEvent({ lat: 25.1167, lng: 94.3667 });
+  await renderEditor({ eventId: 'event-1' });
+
+  await fillFields({ Latitude: '25.13' });
+
+  expect(screen.getByText('Saving emails the change to 28 members.')).toBeOnTheScreen();
+});

@@ -97,6 +97,7 @@ describe('Event Detail', () => {
     ['Closed', { registrationOpen: false }, {}],
     ['Verify your email', {}, { emailVerified: false }],
     [/Your membership is suspended/, {}, { status: 'suspended' }],
+    [/meeting point on the map has changed/, { coordinatesMoved: true }, {}],
     [/the sky over Imphal/, { type: 'stargazing' }, {}],
   ])('shows %s for event %o and member %o', async (expectedText, eventFields, memberFields) => {
     mockEvents([createEvent(eventFields)]);

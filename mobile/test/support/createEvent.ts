@@ -19,6 +19,7 @@ export function createEvent(overrides = {}) {
     previousStartsAt: null,
     previousEndsAt: null,
     previousVenue: null,
+    coordinatesMoved: false,
     ...overrides,
   };
 }

@@ -31,12 +31,21 @@ export function formatEventShareText(event: SocietyEvent): string {
   return paragraphs.join('\n\n').trim();
 }
 
-/** Returns what the latest move changed, or null for an event that never moved. */
-export function formatEventMove(event: SocietyEvent): string | null {
+function formatPreviousDetails(event: SocietyEvent): string | null {
   const { previousStartsAt: startsAt, previousEndsAt: endsAt, previousVenue } = event;
   if (startsAt === null || endsAt === null) return null;
   const isSameTime = startsAt === event.startsAt && endsAt === event.endsAt;
   const time = isSameTime ? '' : ` on ${formatEventSchedule({ startsAt, endsAt })}`;
   const venue = previousVenue === event.venue ? '' : ` at ${previousVenue}`;
   return time || venue ? `This event has moved. It was${time}${venue}.` : null;
+}
+
+/** Returns what moving the event changed, or null for an event that never moved. */
+export function formatEventMove(event: SocietyEvent): string | null {
+  const sentences = [
+    formatPreviousDetails(event),
+    event.coordinatesMoved &&
+      'The meeting point on the map has changed. Check Directions before you travel.',
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }

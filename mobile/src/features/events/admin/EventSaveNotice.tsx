@@ -1,4 +1,5 @@
 import { getEventGroup } from '@atiya/core/rules/eventGroup';
+import { haveCoordinatesMoved } from '@atiya/core/rules/eventMove';
 import type { AdminEvent } from '@atiya/core/schemas/event';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
@@ -7,7 +8,12 @@ import { Notice } from '@/components/Notice';
 import { useNow } from '@/hooks/useNow';
 import { formatCount } from '@/utils/formatCount';
 
-import { type EventFormValues, getEditedValues, toEventFormValues } from './eventFormValues';
+import {
+  type EventFormValues,
+  getEditedValues,
+  toEventFormValues,
+  toEventInput,
+} from './eventFormValues';
 
 type Props = { savedEvent: AdminEvent };
 
@@ -36,9 +42,11 @@ export function EventSaveNotice({ savedEvent }: Props): ReactElement | null {
   }
 
   const recipientCount = savedEvent.registeredCount + savedEvent.waitingCount;
-  const isMoved = (['startsAt', 'endsAt', 'venue'] as const).some(
-    (field) => values[field].trim() !== savedEvent[field],
-  );
+  const isMoved =
+    haveCoordinatesMoved(savedEvent, toEventInput(values)) ||
+    (['startsAt', 'endsAt', 'venue'] as const).some(
+      (field) => values[field].trim() !== savedEvent[field],
+    );
   if (!isMoved || recipientCount === 0 || getEventGroup(values, now) === 'past') return null;
   return (
     <Notice
