@@ -1,6 +1,6 @@
 import { formatInstant } from '@atiya/core/time/formatting';
 import type { DisplayZone } from '@atiya/core/time/timeZone';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -46,7 +46,9 @@ function renderSunLabel(label: SunLabel | null): ReactElement {
 }
 
 /** 24 hours with midnight at the top: daylight, twilight, the Moon's hours and the current time. */
-export function NightDial({ tonight: { site, night, now } }: Props): ReactElement {
+export const NightDial = memo(function NightDial({
+  tonight: { site, night, now },
+}: Props): ReactElement {
   const { width } = useWindowDimensions();
   const size = Math.min(MAX_DIAL_SIZE, width - 2 * (spacing.screen + LABEL_WIDTH));
   const sunset = createSunLabel('Sunset', night.sunsetAt, site.zone, size);
@@ -71,7 +73,7 @@ export function NightDial({ tonight: { site, night, now } }: Props): ReactElemen
       <DialLegend />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', gap: spacing.tiny, marginBottom: spacing.tiny },

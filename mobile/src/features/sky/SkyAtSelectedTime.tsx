@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AllSkyChart } from '@/features/chart/AllSkyChart';
 import { ConditionsSection } from '@/features/conditions/ConditionsSection';
@@ -16,7 +16,9 @@ import type { SelectedNight } from './useSelectedNight';
 type Props = { selectedNight: SelectedNight };
 
 /** The Sky tab's only subscriber to `sliderTime`, so a slider step renders nothing outside it. */
-export function SkyAtSelectedTime({ selectedNight }: Props): ReactElement {
+export const SkyAtSelectedTime = memo(function SkyAtSelectedTime({
+  selectedNight,
+}: Props): ReactElement {
   const sliderTime = useSkySelectionStore((selection) => selection.sliderTime);
   const moment = createSkyMoment(selectedNight, sliderTime);
   const { site, night, isTonight } = selectedNight;
@@ -34,4 +36,4 @@ export function SkyAtSelectedTime({ selectedNight }: Props): ReactElement {
       </DeferredContent>
     </>
   );
-}
+});

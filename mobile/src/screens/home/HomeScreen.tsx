@@ -11,6 +11,7 @@ import { NightDial } from '@/features/home/NightDial';
 import { createNightHeadline } from '@/features/home/nightHeadline';
 import { SkyTiles } from '@/features/home/SkyTiles';
 import { useCurrentSite } from '@/features/location/useSite';
+import { DeferredContent } from '@/features/sky/DeferredContent';
 import { useTonight } from '@/features/sky/useSelectedNight';
 import { refetchServerQueries } from '@/services/queryClient';
 
@@ -34,8 +35,10 @@ export function HomeScreen(): ReactElement {
       <NightDial tonight={tonight} />
       <SkyTiles now={now} />
       <DigestSection now={now} />
-      <FeaturedCarousel />
-      <ComingUpSection />
+      <DeferredContent>
+        <FeaturedCarousel />
+        <ComingUpSection />
+      </DeferredContent>
     </ScreenLayout>
   );
 }
