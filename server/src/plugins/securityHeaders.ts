@@ -2,18 +2,27 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
+/**
+ * The plugin builds each header anew for every request. These protect only HTML documents, except
+ * the resource policy, which would stop another origin from showing an image.
+ */
+const OMITTED_HEADERS = {
+  contentSecurityPolicy: false,
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+} as const;
+
 export async function registerSecurityHeaders(
   server: FastifyInstance,
   corsOrigins: RegExp[],
 ): Promise<void> {
-  await server.register(helmet, {
-    // The only document is the privacy page, which has an inline style and loads nothing.
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'" },
-    },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
+  await server.register(helmet, OMITTED_HEADERS);
   if (corsOrigins.length > 0) {
     await server.register(cors, {
       origin: corsOrigins,

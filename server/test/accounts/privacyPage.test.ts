@@ -18,6 +18,12 @@ it("serves a guest the app's notice, with how to delete an account and whom to w
   }
 });
 
+it('forbids the page to load or run anything', async () => {
+  const { headers } = await sendRequest('GET', '/privacy');
+
+  expect(headers['content-security-policy']).toContain("default-src 'none'");
+});
+
 it("escapes the society's name", () => {
   const page = renderPrivacyPage({ name: '<b>Sun & Moon</b>', contactEmail: 'a@example.org' });
 

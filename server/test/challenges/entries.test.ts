@@ -59,6 +59,14 @@ it('lists a submitted photo for guests', async () => {
   expect(items).toMatchObject([{ memberName: member.name, photo: { title: 'Orion' } }]);
 });
 
+it('omits the sort column, which the response schema does not list', async () => {
+  await submitNewPhoto();
+
+  const [entry] = (await getJson(`${challengeUrl}/entries`)).items;
+
+  expect(Object.keys(entry)).toEqual(['id', 'memberName', 'photo', 'journalEntry']);
+});
+
 it.each([{ hidden: true }, { title: 'Unreviewed' }])(
   'stops listing a submitted photo after the change %o',
   async (changes) => {

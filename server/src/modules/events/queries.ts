@@ -8,6 +8,11 @@ import type { Tables } from '../../database/tables';
 
 const PUBLIC_COLUMNS = eventSchema.keyof().options;
 
+/** With these aliases, the most frequent read needs no copy of each row under camelCase keys. */
+const ALIASED_PUBLIC_COLUMNS = sql.raw(
+  PUBLIC_COLUMNS.map((key) => `${key.replace(/[A-Z]/g, '_$&').toLowerCase()} as "${key}"`).join(),
+);
+
 /** An admin's token would otherwise add the drafts to a public response. */
 function selectPublishedEvents(
   database: Database,
@@ -17,8 +22,9 @@ function selectPublishedEvents(
 
 /** The SQL function runs as the restricted role, whatever the role of `database`. */
 export async function listCurrentEvents(database: Database, now: Date): Promise<SocietyEvent[]> {
-  const query = sql<SocietyEvent>`select * from list_current_events(${now.toISOString()})`;
-  return (await query.execute(database)).rows;
+  const query = sql<SocietyEvent>`
+    select ${ALIASED_PUBLIC_COLUMNS} from list_current_events(${now.toISOString()})`;
+  return (await query.execute(database.withoutPlugins())).rows;
 }
 
 export function listPastEvents(

@@ -14,6 +14,12 @@ export const privacyRoutes: FastifyPluginAsyncZod = async (server) => {
     '/privacy',
     {
       config: { access: 'public' },
+      helmet: {
+        contentSecurityPolicy: {
+          useDefaults: false,
+          directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'" },
+        },
+      },
       schema: { produces: ['text/html'], response: { 200: z.string() } },
     },
     async (_request, reply) => reply.type('text/html; charset=utf-8').send(privacyPage),
