@@ -20,6 +20,7 @@ import { fillFields, pressButton, pressControl } from '../support/userActions';
 const ENTRY_URL = /^\/journal\/[^/]+$/;
 const IMAGE_URL = /\/image$/;
 const PREFILL = { target: 'Saturn', observedAt: TEST_TIME, locationName: 'Ukhrul' };
+const OTHER_MEMBER = { ...TEST_MEMBER, id: '00000000-0000-4000-8000-000000000002' };
 
 let files;
 
@@ -47,6 +48,10 @@ async function startSession(member) {
   await advanceTime(50);
 }
 
+function echoEntry({ url, data }) {
+  return [200, { ...JSON.parse(data), id: url.split('/').at(-1), imageUrl: null }];
+}
+
 function listPutUrls(urlPattern) {
   return apiMock.history.put.map(({ url }) => url).filter((url) => urlPattern.test(url));
 }
@@ -59,7 +64,7 @@ beforeEach(() => {
   };
   mockPickedImage();
   apiMock.onGet('/journal').reply(200, { items: [], nextCursor: null });
-  apiMock.onPut(ENTRY_URL).reply(200, { imageUrl: null });
+  apiMock.onPut(ENTRY_URL).reply(echoEntry);
   apiMock.onPut(IMAGE_URL).reply(204);
 });
 
@@ -128,7 +133,7 @@ it('keeps a draft through an expired session and sends it after the next sign-in
   apiMock.onPut(ENTRY_URL).reply(401);
   await restoreNetwork();
   expect(countDrafts(TEST_MEMBER.id)).toBe(1);
-  apiMock.onPut(ENTRY_URL).reply(200, { imageUrl: null });
+  apiMock.onPut(ENTRY_URL).reply(echoEntry);
 
   await startSession(TEST_MEMBER);
 
@@ -138,7 +143,7 @@ it('keeps a draft through an expired session and sends it after the next sign-in
 it('neither shows nor sends a draft while another member is signed in', async () => {
   await saveDraftOffline();
 
-  await startSession({ ...TEST_MEMBER, id: '00000000-0000-4000-8000-000000000002' });
+  await startSession(OTHER_MEMBER);
   await restoreNetwork();
 
   expect(screen.queryByText('Saturn')).not.toBeOnTheScreen();
@@ -173,6 +178,28 @@ it("deletes a draft's photo when the member's drafts are discarded", async () =>
   await act(() => discardDrafts(TEST_MEMBER.id, files));
 
   expect(files.deleteFile).toHaveBeenCalledWith('draft.jpg');
+  expect(screen.getByText('No journal entries yet')).toBeOnTheScreen();
+});
+
+it('lists a saved entry when the connection drops before the list is refetched', async () => {
+  await fillNewEntry();
+  apiMock.onGet('/journal').networkError();
+
+  await pressButton('Save entry');
+
+  expect(screen.getByText('Saved to your journal')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Saturn/ })).toBeOnTheScreen();
+});
+
+it('does not list an entry for a member who signed in while it was being sent', async () => {
+  apiMock.onPut(IMAGE_URL).reply(createDelayedReply(5000, 204));
+  await fillNewEntry();
+  await pressButton('Save entry');
+  await startSession(OTHER_MEMBER);
+
+  apiMock.onGet('/journal').networkError();
+  await advanceTime(5000);
+
   expect(screen.getByText('No journal entries yet')).toBeOnTheScreen();
 });
 

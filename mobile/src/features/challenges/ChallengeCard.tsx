@@ -29,7 +29,7 @@ export function ChallengeCard({ challenge, now, accessory }: Props): ReactElemen
         <ChallengeArt challenge={challenge} />
         <LinearGradient
           colors={[colors.transparent, colors.scrim, colors.background]}
-          locations={[0.05, 0.55, 1]}
+          locations={[0.15, 0.65, 1]}
           style={StyleSheet.absoluteFill}
         />
       </Touchable>

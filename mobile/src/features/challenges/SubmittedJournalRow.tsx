@@ -35,7 +35,8 @@ export function SubmittedJournalRow({ journalEntry, memberName }: Props): ReactE
             <RemoteImage
               path={imageUrl}
               isPrivate
-              alt={target}
+              accessible
+              accessibilityLabel={target}
               contentFit="contain"
               style={styles.photo}
             />

@@ -53,5 +53,5 @@ export function ThreadCard({ thread, now }: Props): ReactElement {
 const styles = StyleSheet.create({
   text: { gap: spacing.tiny },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
-  byline: { flexGrow: 1, flexBasis: 140 },
+  byline: { flexGrow: 1, flexBasis: 140, minWidth: 0 },
 });

@@ -1,10 +1,12 @@
 import { isVerifiedMember } from '@atiya/core/rules/access';
 import type { JournalEntry } from '@atiya/core/schemas/journalEntry';
-import type { QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { Page } from '@atiya/core/schemas/page';
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useDevice } from '@/device/DeviceContext';
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { usePagedApiQuery } from '@/hooks/useApiQuery';
+import { queryClient } from '@/services/queryClient';
 import { replaceDraft } from '@/state/journalDraftStore';
 import { useMember } from '@/state/sessionStore';
 
@@ -14,7 +16,7 @@ import { deleteIfPresent } from '../community/deleteIfPresent';
 const JOURNAL_KEY: QueryKey = ['member', 'journal'];
 
 /** A challenge entry embeds its journal entry. */
-export const JOURNAL_QUERY_KEYS = [JOURNAL_KEY, ...CHALLENGE_QUERY_KEYS];
+const JOURNAL_QUERY_KEYS = [JOURNAL_KEY, ...CHALLENGE_QUERY_KEYS];
 
 export function useJournalEntries(): UseInfiniteQueryResult<JournalEntry[]> {
   return usePagedApiQuery({
@@ -23,6 +25,19 @@ export function useJournalEntries(): UseInfiniteQueryResult<JournalEntry[]> {
     isPersisted: true,
     isEnabled: isVerifiedMember(useMember()),
   });
+}
+
+/** Lists `entry` at once, since the connection can drop before the refetch that sorts it in. */
+export function cacheSavedEntry(entry: JournalEntry): void {
+  queryClient.setQueryData<InfiniteData<Page<JournalEntry>>>(JOURNAL_KEY, (data) => {
+    if (data === undefined) return undefined;
+    const pages = data.pages.map((page, pageIndex) => {
+      const otherEntries = page.items.filter(({ id }) => id !== entry.id);
+      return { ...page, items: pageIndex === 0 ? [entry, ...otherEntries] : otherEntries };
+    });
+    return { ...data, pages };
+  });
+  for (const queryKey of JOURNAL_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Also discards a draft of the entry, which would create it again. */

@@ -3,13 +3,12 @@ import type { JournalEntry } from '@atiya/core/schemas/journalEntry';
 import type { FileAdapter } from '@/device/DeviceAdapters';
 import { memberClient } from '@/services/apiClients';
 import { ApiError, getErrorMessage, isRetryableError } from '@/services/ApiError';
-import { queryClient } from '@/services/queryClient';
 import { uploadImage } from '@/services/uploadImage';
 import { type JournalDraft, replaceDraft } from '@/state/journalDraftStore';
 import { useSessionStore } from '@/state/sessionStore';
 
 import { lockDraft } from './draftLockStore';
-import { JOURNAL_QUERY_KEYS } from './journalQueries';
+import { cacheSavedEntry } from './journalQueries';
 
 /** A deferred draft is sent again later; a refused one only after the member has saved it again. */
 type DraftOutcome =
@@ -24,21 +23,31 @@ function isOwnerSignedIn({ memberId }: JournalDraft): boolean {
 }
 
 /** Both requests are idempotent, so a draft that was partly stored can be sent again in full. */
-async function putEntry({ id, details, photo }: JournalDraft, files: FileAdapter): Promise<void> {
+async function putEntry(
+  { id, details, photo }: JournalDraft,
+  files: FileAdapter,
+): Promise<JournalEntry> {
   const { data: entry } = await memberClient.put<JournalEntry>(`/journal/${id}`, details);
+  if (photo?.origin === 'server') return entry;
+
   const url = `/journal/${id}/image`;
-  if (photo?.origin === 'draft') {
-    const imagePart = await files.createUploadPart(files.getPersistedFileUri(photo.fileName));
-    await uploadImage({ method: 'PUT', url, imagePart });
-  } else if (photo === null && entry.imageUrl !== null) {
-    await memberClient.delete(url);
+  if (photo === null) {
+    if (entry.imageUrl !== null) await memberClient.delete(url);
+    return { ...entry, imageUrl: null, thumbnailUrl: null };
   }
+  const imagePart = await files.createUploadPart(files.getPersistedFileUri(photo.fileName));
+  await uploadImage({ method: 'PUT', url, imagePart });
+  // A new `version` keeps the image cache from showing the photo that was replaced.
+  const query = `?version=${Date.now()}`;
+  return { ...entry, imageUrl: `${url}/full${query}`, thumbnailUrl: `${url}/thumbnail${query}` };
 }
 
 async function sendLockedDraft(draft: JournalDraft, files: FileAdapter): Promise<DraftOutcome> {
   if (!isOwnerSignedIn(draft)) return SIGNED_OUT_OUTCOME;
   try {
-    await putEntry(draft, files);
+    const entry = await putEntry(draft, files);
+    // The cache may by now belong to another member.
+    if (isOwnerSignedIn(draft)) cacheSavedEntry(entry);
   } catch (error) {
     if (!isOwnerSignedIn(draft)) return SIGNED_OUT_OUTCOME;
     if (error instanceof ApiError && (isRetryableError(error) || error.code === 'RATE_LIMITED')) {
@@ -48,10 +57,6 @@ async function sendLockedDraft(draft: JournalDraft, files: FileAdapter): Promise
     await replaceDraft(draft.id, { ...draft, refusalMessage: getErrorMessage(error) }, files);
     return { status: 'refused', error };
   }
-  // The list holds the entry before the draft leaves it.
-  await Promise.all(
-    JOURNAL_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-  );
   await replaceDraft(draft.id, null, files);
   return { status: 'saved' };
 }

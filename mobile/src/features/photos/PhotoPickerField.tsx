@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
 });
 
 const previewProps = {
-  alt: 'The chosen photo',
+  accessible: true,
+  accessibilityLabel: 'The chosen photo',
   contentFit: 'contain',
   style: styles.preview,
 } as const;

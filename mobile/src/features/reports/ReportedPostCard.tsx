@@ -59,7 +59,8 @@ export function ReportedPostCard({ post }: Props): ReactElement {
         <RemoteImage
           isPrivate
           path={post.imageUrl}
-          alt="The reported photo"
+          accessible
+          accessibilityLabel="The reported photo"
           contentFit="contain"
           style={styles.photo}
         />
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   link: { alignItems: 'flex-start', marginVertical: -spacing.small },
   header: { flexWrap: 'wrap' },
-  byline: { flexGrow: 1, flexBasis: 160 },
+  byline: { flexGrow: 1, flexBasis: 160, minWidth: 0 },
   restoreButton: { flex: 1 },
   photo: { aspectRatio: 4 / 3, borderRadius: radii.tile },
 });
