@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { HttpError } from '../http/HttpError';
 
@@ -9,11 +9,13 @@ type IpLimit = { maxRequestCount: number; timeWindow: '1 minute' | '1 day'; mess
 export function createIpLimitHook(
   server: FastifyInstance,
   { maxRequestCount, timeWindow, message }: IpLimit,
-): (request: FastifyRequest) => Promise<void> {
+): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
   const countRequest = server.createRateLimit({ max: maxRequestCount, timeWindow });
-  return async (request) => {
+  return async (request, reply) => {
     const limit = await countRequest(request);
-    if (!limit.isAllowed && limit.isExceeded) throw new HttpError(429, 'RATE_LIMITED', message);
+    if (limit.isAllowed || !limit.isExceeded) return;
+    reply.header('retry-after', limit.ttlInSeconds);
+    throw new HttpError(429, 'RATE_LIMITED', message);
   };
 }
 

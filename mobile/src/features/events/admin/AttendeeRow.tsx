@@ -2,7 +2,6 @@ import type { OrderedAttendee } from '@atiya/core/rules/attendees';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
@@ -20,8 +19,13 @@ export function AttendeeRow({ attendee }: Props): ReactElement {
   const subtitle = formatContactLine(attendee);
 
   if (attendee.status === 'waiting') {
-    const badge = <Badge label={`Waiting · ${waitingPosition}`} tone="accent" />;
-    return <ListRow title={name} subtitle={subtitle} trailing={badge} />;
+    return (
+      <ListRow
+        title={name}
+        subtitle={`${subtitle}\nWaiting list, position ${waitingPosition}`}
+        trailing={<Icon name="hourglass-outline" size={28} color="accent" />}
+      />
+    );
   }
 
   const checkMark = isCheckedIn ? (
