@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+
+import { getStarterImagePath } from '../../server/src/modules/content/starterFiles';
 import { insertAdmin, insertMember } from '../../server/test/support/insertMember';
 import { uploadPhoto } from '../../server/test/support/observations';
 import { loadScreenshotFixtures } from '../support/loadScreenshotFixtures';
@@ -56,7 +59,9 @@ test('reported posts', async ({ app, backend }) => {
 test('a reported photo', async ({ app, backend }) => {
   const { database } = backend;
   const admin = await insertAdmin(database);
-  const upload = await uploadPhoto(backend, await insertMember(database));
+  const imageBytes = await readFile(getStarterImagePath('orion-nebula.jpg'));
+  const fields = { title: 'Orion (sample by HG731GZ, CC BY 3.0)' };
+  const upload = await uploadPhoto(backend, await insertMember(database), fields, imageBytes);
   await database.updateTable('photos').set({ status: 'approved' }).execute();
   await database
     .insertInto('reports')
