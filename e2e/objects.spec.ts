@@ -14,7 +14,7 @@ test('a member finds the Andromeda Galaxy with no signal and starts a journal en
   });
   await app.setOffline(true);
 
-  await app.getControl('search', 'Name or number').fill('M 31');
+  await app.getControl('searchbox', 'Name or number').fill('M 31');
   await app.getText('Andromeda Galaxy').click();
   await expect(app.getText('Visible now · 31° up in the north-west')).toBeVisible();
   await app.getButton('Log this').click();

@@ -10,9 +10,9 @@ test('object detail', async ({ app }) => {
 
 test('object search', async ({ app }) => {
   await app.open('ObjectSearch', { now: '2027-01-14T15:30:00Z' });
-  await app.getControl('search', 'Name or number').fill('andromeda');
+  await app.getControl('searchbox', 'Name or number').fill('andromeda');
   await app.saveScreenshot('object-search');
-  await app.getControl('search', 'Name or number').fill('m111');
+  await app.getControl('searchbox', 'Name or number').fill('m111');
   await app.saveScreenshot('object-search-empty');
 });
 

@@ -22,7 +22,7 @@ export function ChartSelectionRow({ object, moment }: Props): ReactElement {
       <ListRow
         icon="search-outline"
         title="Search the sky"
-        subtitle="Or tap an object on the chart"
+        subtitle="Or tap an object"
         onPress={() => navigation.navigate('ObjectSearch')}
       />
     );

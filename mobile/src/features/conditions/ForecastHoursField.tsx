@@ -1,9 +1,10 @@
 import { cloudPctSchema, forecastSeeingSchema } from '@atiya/core/schemas/conditions';
 import { useFormikContext } from 'formik';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { AppTextInput } from '@/components/AppTextInput';
 import { Card } from '@/components/Card';
 import { FieldFrame, fieldStyles } from '@/components/form/FieldFrame';
 import { colors, sizes, spacing } from '@/theme/tokens';
@@ -62,7 +63,7 @@ export function ForecastHoursField({ hours }: Props): ReactElement {
                 {clockTime}
               </AppText>
               {cells.map(({ key, label, text, placeholder, error, inputIndex }) => (
-                <TextInput
+                <AppTextInput
                   key={key}
                   ref={(input) => {
                     inputs.current[inputIndex] = input;
@@ -75,9 +76,7 @@ export function ForecastHoursField({ hours }: Props): ReactElement {
                   inputMode="numeric"
                   returnKeyType="next"
                   submitBehavior="submit"
-                  keyboardAppearance="dark"
-                  placeholderTextColor={colors.secondaryText}
-                  selectionColor={colors.accent}
+
                   style={[
                     fieldStyles.box,
                     styles.cell,
@@ -110,8 +109,7 @@ const styles = StyleSheet.create({
   cell: { flex: 3, minWidth: 0, textAlign: 'center' },
   input: {
     minHeight: sizes.touchTarget,
-    fontFamily: fontFamilies.regular,
-    fontSize: 16,
+    padding: 0,
     color: colors.highlight,
   },
   filledInput: { fontFamily: fontFamilies.semibold, backgroundColor: colors.cardRaised },

@@ -1,4 +1,3 @@
-import type { Coordinates } from '@atiya/core/geography/coordinates';
 import { shallow } from 'zustand/shallow';
 
 import type { LocationAdapter } from '@/device/DeviceAdapters';
@@ -6,21 +5,12 @@ import { CONDITIONS_QUERY_KEY } from '@/features/conditions/useConditions';
 import { clearNightCache } from '@/features/sky/nightCache';
 import { queryClient } from '@/services/queryClient';
 import { useSettingsStore } from '@/state/settingsStore';
+import { resolveWithinTimeout } from '@/utils/resolveWithinTimeout';
 
 const FIX_TIMEOUT_MS = 10_000;
 
 /** Only the newest request may save its result. */
 let latestRequestId = 0;
-
-function requestCoordinates(location: LocationAdapter): Promise<Coordinates | null> {
-  return new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    void location
-      .getCoordinates()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeout));
-  });
-}
 
 /** Erases the saved fix, a fix in flight, and every cached result that could be keyed by one. */
 export function disableLocation(): void {
@@ -36,7 +26,9 @@ export async function updateLocationFix(location: LocationAdapter): Promise<void
   if (!useSettingsStore.getState().useLocation) return;
   const requestId = ++latestRequestId;
   const hasPermission = await location.hasPermission();
-  const coordinates = hasPermission ? await requestCoordinates(location) : null;
+  const coordinates = hasPermission
+    ? await resolveWithinTimeout(location.getCoordinates(), FIX_TIMEOUT_MS)
+    : null;
   if (requestId !== latestRequestId) return;
 
   if (!hasPermission) {
