@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 
@@ -12,5 +12,5 @@ export function getCalendarMonth(time: Instant, zone: DisplayZone): CalendarMont
 }
 
 export function addCalendarMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
-  return lightFormat(addMonths(new UTCDate(`${month}-01`), monthCount), 'yyyy-MM');
+  return lightFormat(addMonths(new UTCDateMini(`${month}-01`), monthCount), 'yyyy-MM');
 }

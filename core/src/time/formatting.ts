@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 import {
@@ -35,7 +35,7 @@ export function formatInstant(time: Instant, style: DateStyle, zone: DisplayZone
 }
 
 export function formatCalendarDate(date: CalendarDate, style: DateStyle): string {
-  return format(new UTCDate(date), PATTERNS[style]);
+  return format(new UTCDateMini(date), PATTERNS[style]);
 }
 
 /** Returns "21:00" when `time` is on the same date as `referenceTime`, and "Fri 00:22" if not. */

@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
@@ -22,7 +22,7 @@ export type Instant = Date | string;
 export function toWallClock(time: Instant, zone: DisplayZone): Date {
   const date = new Date(time);
   if (zone === 'device') return date;
-  return new UTCDate(date.getTime() + SOCIETY_UTC_OFFSET_MINUTES * 60_000);
+  return new UTCDateMini(date.getTime() + SOCIETY_UTC_OFFSET_MINUTES * 60_000);
 }
 
 /** Returns the instant at which the wall clock in `zone` reads `clockTime` (`HH:mm`) on `date`. */
@@ -35,7 +35,7 @@ export function getCalendarDate(time: Instant, zone: DisplayZone): CalendarDate 
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return lightFormat(addDays(new UTCDate(date), dayCount), 'yyyy-MM-dd');
+  return lightFormat(addDays(new UTCDateMini(date), dayCount), 'yyyy-MM-dd');
 }
 
 export function isDeviceInSocietyZone(time: Instant): boolean {
