@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
 import { SESSION_STORAGE_KEY } from '@/services/sessionPersistence';
-import { countDrafts, useJournalDraftStore } from '@/state/journalDraftStore';
+import { countDrafts } from '@/state/journalDraftStore';
 
+import { addRefusedDraft } from '../support/addRefusedDraft';
 import { refetchOnForeground } from '../support/refetchOnForeground';
 import {
   advanceTime,
@@ -24,11 +25,6 @@ async function submitNameChange() {
   await fillFields({ Name: 'Unsaved Name' });
   await pressButton('Save name');
   return device;
-}
-
-function addRefusedDraft() {
-  const draft = { id: 'draft', memberId: TEST_MEMBER.id, photo: null, refusalMessage: 'Refused' };
-  useJournalDraftStore.setState({ drafts: [draft] });
 }
 
 describe('sign-out', () => {

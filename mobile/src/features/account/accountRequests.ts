@@ -3,12 +3,14 @@ import type { Member, Session } from '@atiya/core/schemas/member';
 
 import type { FileAdapter } from '@/device/DeviceAdapters';
 import { getAuthorizationHeader, memberClient, publicClient } from '@/services/apiClients';
+import { isRetryableError } from '@/services/ApiError';
 import { showErrorToast } from '@/services/errorToasts';
 import { refetchServerQueries } from '@/services/queryClient';
 import { discardDrafts } from '@/state/journalDraftStore';
 import { setSession } from '@/state/sessionStore';
 
 import { startCodeCooldown } from './codeCooldownStore';
+import { recordUnconfirmedDeletion } from './unconfirmedDeletion';
 import { saveCurrentMember } from './useMemberRefresh';
 
 async function startSession(url: string, body: object): Promise<Member> {
@@ -64,7 +66,10 @@ export function signOut(memberId: string, files: FileAdapter): void {
 }
 
 export async function deleteAccount(memberId: string, files: FileAdapter): Promise<void> {
-  await memberClient.delete('/me');
+  await memberClient.delete('/me').catch((error: unknown) => {
+    if (isRetryableError(error)) recordUnconfirmedDeletion(memberId);
+    throw error;
+  });
   endSession(memberId, files);
   // The public lists lose the member's photos and seats.
   void refetchServerQueries();
