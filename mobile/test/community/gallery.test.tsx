@@ -66,6 +66,18 @@ describe('the viewer', () => {
   });
 });
 
+it("blocks a photo's author from the viewer, and returns to the gallery", async () => {
+  apiMock.onPut('/blocks/Orion-author').reply(204);
+  await renderApp('Gallery', { member: TEST_MEMBER });
+  await pressButton(/^Orion/);
+
+  await pressButton('Block member');
+  await pressButton('Block');
+
+  expect(screen.getByText('Member blocked')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Gallery' })).toBeOnTheScreen();
+});
+
 describe('a member on the second page of the block list', () => {
   async function renderWithBlocks(screenName, params) {
     const pages = ['other-member', 'Moon-author'].map((id) => [{ id, blockedAt: TEST_TIME }]);

@@ -15,8 +15,8 @@ import { requestConfirmation } from '@/state/confirmationStore';
 import { useMember } from '@/state/sessionStore';
 import { showToast } from '@/state/toastStore';
 
-import { useBlockMember } from './blockQueries';
 import { DISCUSSIONS_KEY } from './threadQueries';
+import { useBlockAction } from './useBlockAction';
 
 const POST_TYPES = {
   thread: {
@@ -42,14 +42,14 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
   const [isOpen, setIsOpen] = useState(false);
   const isOwnPost = useMember()?.id === authorId;
   const confirmReport = useReportAction();
-  const blockMutation = useBlockMember();
+  const confirmBlock = useBlockAction();
   const deleteMutation = useApiMutation(
     (postId: string) => deleteIfPresent(`${path}/${postId}`),
     [DISCUSSIONS_KEY],
   );
 
-  function finishRemoval(message: string): void {
-    showToast(message);
+  function finishDeletion(): void {
+    showToast(`${label} deleted`);
     onRemoved?.();
   }
 
@@ -58,17 +58,7 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
       title: `Delete this ${postType}?`,
       message: deleteMessage,
       confirmLabel: 'Delete',
-      onConfirm: () => deleteMutation.run(post.id, () => finishRemoval(`${label} deleted`)),
-    });
-  }
-
-  function confirmBlock(): void {
-    requestConfirmation({
-      title: `Block ${post.authorName}?`,
-      message:
-        'You will not see their threads, replies or photos, and they are not told. You can undo this from Discussions, under Blocked members.',
-      confirmLabel: 'Block',
-      onConfirm: () => blockMutation.run(authorId, () => finishRemoval('Member blocked')),
+      onConfirm: () => deleteMutation.run(post.id, finishDeletion),
     });
   }
 
@@ -87,7 +77,7 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
     <>
       <Touchable
         aria-label={`Options for ${postType} by ${post.authorName}`}
-        disabled={deleteMutation.isPending || blockMutation.isPending}
+        disabled={deleteMutation.isPending}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);
@@ -122,7 +112,13 @@ export function PostMenu({ post, postType, authorId, onEdit, onRemoved }: Props)
               <ListRow
                 icon="person-remove-outline"
                 title="Block member"
-                onPress={createMenuHandler(confirmBlock)}
+                onPress={createMenuHandler(() =>
+                  confirmBlock({
+                    memberId: authorId,
+                    memberName: post.authorName,
+                    onBlocked: onRemoved,
+                  }),
+                )}
               />
             </RowGroup>
           )}

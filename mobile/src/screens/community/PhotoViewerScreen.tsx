@@ -2,16 +2,14 @@ import { CommonActions, type StaticScreenProps, useNavigation } from '@react-nav
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { QueryContent } from '@/components/QueryContent';
 import { PagingButtons } from '@/features/photos/PagingButtons';
+import { PhotoActions } from '@/features/photos/PhotoActions';
 import { PhotoCaption } from '@/features/photos/PhotoCaption';
 import { PhotoPager } from '@/features/photos/PhotoPager';
 import { usePhoto } from '@/features/photos/photoQueries';
 import { type GridScope, useGridPosition } from '@/features/photos/useGridPosition';
-import { useReportAction } from '@/features/reports/useReportAction';
-import { useMember } from '@/state/sessionStore';
 import { colors } from '@/theme/tokens';
 
 /** With `scope`, the viewer moves through that grid's photos. */
@@ -20,8 +18,6 @@ type Props = StaticScreenProps<{ photoId: string; scope?: GridScope }>;
 export function PhotoViewerScreen({ route }: Props): ReactElement {
   const { photoId, scope } = route.params;
   const navigation = useNavigation();
-  const member = useMember();
-  const confirmReport = useReportAction();
   const query = usePhoto(photoId);
   const photo = query.data;
   const gridPosition = useGridPosition(photoId, scope);
@@ -31,25 +27,10 @@ export function PhotoViewerScreen({ route }: Props): ReactElement {
     if (targetPhoto) navigation.dispatch(CommonActions.setParams({ photoId: targetPhoto.id }));
   }
 
-  const headerAction =
-    photo && photo.memberId === member?.id ? (
-      <IconButton
-        icon="create-outline"
-        label="Edit photo"
-        onPress={() => navigation.navigate('PhotoEditor', { photoId })}
-      />
-    ) : (
-      <IconButton
-        icon="flag-outline"
-        label="Report photo"
-        onPress={() => confirmReport({ targetType: 'photo', targetId: photoId })}
-      />
-    );
-
   return (
     <ScreenFrame
       isBehindHeader
-      headerAction={photo && headerAction}
+      headerAction={photo && <PhotoActions photo={photo} />}
       footer={photo && <PhotoCaption key={photoId} photo={photo} />}
     >
       <View style={styles.content}>
