@@ -13,4 +13,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 90_000, projects: ['ios', 'android'].map(createProject) };
+module.exports = {
+  testTimeout: 90_000,
+  // Each test file loads the whole app, and a worker keeps that memory until it is restarted.
+  workerIdleMemoryLimit: '1GB',
+  projects: ['ios', 'android'].map(createProject),
+};

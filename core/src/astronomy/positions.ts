@@ -15,7 +15,7 @@ import { RADIANS_PER_DEGREE } from '../geography/coordinates';
 import { normalizeDegrees } from './angles';
 import { assertValidTime, type Observer, toEngineObserver } from './observer';
 
-export const DEGREES_PER_HOUR = 15;
+const DEGREES_PER_HOUR = 15;
 
 export type PlanetName = 'Mercury' | 'Venus' | 'Mars' | 'Jupiter' | 'Saturn' | 'Uranus' | 'Neptune';
 export type BodyName = 'Sun' | 'Moon' | PlanetName;

@@ -3,7 +3,7 @@ import { OrbitParseError } from './orbitFormat';
 import { parseOmmSets } from './parseOmmSets';
 import { parseTleSets } from './parseTleSets';
 
-export const MAX_ORBIT_TEXT_LENGTH = 200_000;
+const MAX_ORBIT_TEXT_LENGTH = 200_000;
 
 /**
  * Reads TLE or OMM JSON text and returns its ISS element set with the newest epoch.
