@@ -14,6 +14,9 @@ function loadWithStubImages() {
 }
 
 it('loads the starter content with the load-content command', async () => {
+  // The command dates the featured images by the system clock.
+  backend.clock.setNow(null);
+
   const { stdout } = await runCommand(backend, ['load-content']);
 
   expect(stdout).toBe('Articles added: 52\nFeatured images added: 6\nDark-sky spots added: 8\n');
