@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { showToast } from '@/state/toastStore';
+
+import { useGoBack } from './useGoBack';
 
 /** Returns a function that shows `toastMessage` and goes back, unless the user has already left. */
 export function useCloseScreen(): (toastMessage: string) => void {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
   return (toastMessage) => {
     showToast(toastMessage);
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
   };
 }

@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { useIsScreenActive } from './useIsScreenActive';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the current time, updated at each whole minute while the screen is active. */
 export function useNow(): Date {
@@ -11,9 +10,10 @@ export function useNow(): Date {
 
   useEffect(() => {
     if (!isActive) return;
-    const nextMinuteMs = (Math.floor(now.getTime() / MINUTE_MS) + 1) * MINUTE_MS;
+    const nextMinuteMs =
+      (Math.floor(now.getTime() / millisecondsInMinute) + 1) * millisecondsInMinute;
     // The upper bound applies when the device's clock is set back.
-    const delayMs = Math.min(Math.max(nextMinuteMs - Date.now(), 0), MINUTE_MS);
+    const delayMs = Math.min(Math.max(nextMinuteMs - Date.now(), 0), millisecondsInMinute);
     const timeout = setTimeout(() => setNow(new Date()), delayMs);
     return () => clearTimeout(timeout);
   }, [isActive, now]);

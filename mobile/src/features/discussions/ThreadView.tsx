@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListScreenLayout } from '@/components/layout/ListScreenLayout';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { QueryContent } from '@/components/QueryContent';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useNow } from '@/hooks/useNow';
 import { isNotFoundError } from '@/services/ApiError';
 
@@ -33,6 +34,7 @@ function renderEmptyState({ replyCount, hidden }: Thread, { startsAt }: ReplyRan
 
 export function ThreadView({ range, listRef, onShowEarlier, composer }: Props): ReactElement {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const now = useNow();
   const threadQuery = useThread(range.threadId);
   const repliesQuery = useReplies(range);
@@ -44,10 +46,6 @@ export function ThreadView({ range, listRef, onShowEarlier, composer }: Props): 
         <QueryContent query={threadQuery}>{() => null}</QueryContent>
       </ScreenLayout>
     );
-  }
-
-  function leaveThread(): void {
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -76,7 +74,7 @@ export function ThreadView({ range, listRef, onShowEarlier, composer }: Props): 
         postType="thread"
         now={now}
         onEdit={() => navigation.navigate('ThreadEditor', { thread })}
-        onRemoved={leaveThread}
+        onRemoved={goBack}
       />
       {thread.replyCount > 0 && (
         <AppText variant="sectionTitle" role="heading">

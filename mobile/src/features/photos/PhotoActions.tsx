@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { useBlockAction } from '@/features/discussions/useBlockAction';
 import { useReportAction } from '@/features/reports/useReportAction';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useMember } from '@/state/sessionStore';
 import { spacing } from '@/theme/tokens';
 
@@ -14,13 +15,10 @@ type Props = { photo: Photo };
 
 export function PhotoActions({ photo: { id, memberId, memberName } }: Props): ReactElement {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const member = useMember();
   const confirmReport = useReportAction();
   const confirmBlock = useBlockAction();
-
-  function closeViewer(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   if (memberId === member?.id) {
     return (
@@ -37,7 +35,7 @@ export function PhotoActions({ photo: { id, memberId, memberName } }: Props): Re
         <IconButton
           icon="person-remove-outline"
           label="Block member"
-          onPress={() => confirmBlock({ memberId, memberName, onBlocked: closeViewer })}
+          onPress={() => confirmBlock({ memberId, memberName, onBlocked: goBack })}
         />
       )}
       <IconButton
